@@ -1,0 +1,78 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+import type { DateString, TimeString } from './domain/dates';
+
+export type Unsubscribe = () => void;
+
+/** A migrated SQLite database. */
+export type LocalDatabase = BaseSQLiteDatabase<'sync', unknown>;
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface TokenStore {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTime(): number;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and again on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface ForegroundMonitor {
+  /** Calls `listener` whenever the app enters or leaves the foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Clipboard {
+  readText(): Promise<string>;
+  writeText(text: string): Promise<void>;
+}
+
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+}
+
+export interface LinkOpener {
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: DateString | TimeString;
+  onConfirm(value: DateString | TimeString): void;
+  onCancel(): void;
+}
+
+/** Everything that an entry point hands to the app root. */
+export interface Dependencies {
+  apiBaseUrl: string;
+  database: LocalDatabase;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  clock: Clock;
+  createId(): string;
+  network: NetworkMonitor;
+  foreground: ForegroundMonitor;
+  clipboard: Clipboard;
+  haptics: Haptics;
+  links: LinkOpener;
+  /** Shows the picker for as long as it is mounted. */
+  DateTimePicker: React.ComponentType<DateTimePickerProps>;
+}

@@ -1,0 +1,3 @@
+module duedam/server
+
+go 1.26.8

@@ -1,0 +1,94 @@
+import type { Campaign } from './records';
+
+const FIRST_SYLLABLE_CODE = 0xac00;
+const FIRST_INITIAL_CODE = 0x1100;
+const SYLLABLES_PER_INITIAL = 588;
+const SYLLABLES_PER_VOWEL = 28;
+/** Final consonants in Unicode order; a compound one is spelled as the two keys that type it. */
+const FINAL_CONSONANTS =
+  'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'.split(' ');
+/** Keyboards merge these pairs when two initial consonants are typed in a row. */
+const COMPOUND_CONSONANTS: Record<string, string> = {
+  ㄳ: 'ㄱㅅ',
+  ㄵ: 'ㄴㅈ',
+  ㄶ: 'ㄴㅎ',
+  ㄺ: 'ㄹㄱ',
+  ㄻ: 'ㄹㅁ',
+  ㄼ: 'ㄹㅂ',
+  ㄽ: 'ㄹㅅ',
+  ㄾ: 'ㄹㅌ',
+  ㄿ: 'ㄹㅍ',
+  ㅀ: 'ㄹㅎ',
+  ㅄ: 'ㅂㅅ',
+};
+const ANY_SPACES = '\\s*';
+
+function formatCodeRange(firstCode: number, count: number): string {
+  return `${String.fromCharCode(firstCode)}-${String.fromCharCode(firstCode + count - 1)}`;
+}
+
+/** An initial consonant matches itself and every syllable that starts with it. */
+function buildCharacterPattern(character: string): string {
+  if (!/[\u1100-\u1112]/.test(character)) return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+  const initialIndex = character.charCodeAt(0) - FIRST_INITIAL_CODE;
+  const firstCode = FIRST_SYLLABLE_CODE + initialIndex * SYLLABLES_PER_INITIAL;
+  return `[${character}${formatCodeRange(firstCode, SYLLABLES_PER_INITIAL)}]`;
+}
+
+/**
+ * Matches what a syllable can still become while it is being composed: 여 may gain a final
+ * consonant (연), and the final consonant of 캎 may start the next syllable (카페).
+ */
+function buildComposingPattern(character: string): string {
+  if (!/[가-힣]/.test(character)) return buildCharacterPattern(character);
+  const code = character.charCodeAt(0);
+  const finalIndex = (code - FIRST_SYLLABLE_CODE) % SYLLABLES_PER_VOWEL;
+  const finalKeys = FINAL_CONSONANTS[finalIndex - 1];
+  if (finalKeys === undefined) return `[${formatCodeRange(code, SYLLABLES_PER_VOWEL)}]`;
+
+  const remainingFinalIndex = FINAL_CONSONANTS.indexOf(finalKeys.slice(0, -1)) + 1;
+  const shortenedSyllable = String.fromCharCode(code - finalIndex + remainingFinalIndex);
+  const nextInitial = buildCharacterPattern(finalKeys.slice(-1).normalize('NFKC'));
+  return `(?:${character}|${shortenedSyllable}${ANY_SPACES}${nextInitial})`;
+}
+
+/** NFKC composes decomposed Hangul, folds full-width letters and maps ㅋ to the initial consonant U+110F. */
+function splitQuery(query: string): string[] {
+  const expandedQuery = [...query].map((character) => COMPOUND_CONSONANTS[character] ?? character).join('');
+  return [...expandedQuery.normalize('NFKC').replace(/\s/g, '')];
+}
+
+const searchTextCache = new WeakMap<Campaign, string>();
+
+function getSearchText(campaign: Campaign): string {
+  let text = searchTextCache.get(campaign);
+  if (text === undefined) {
+    // NUL cannot be typed, so no match spans two fields.
+    text = `${campaign.title}\0${campaign.brand ?? ''}\0${campaign.agency ?? ''}`.normalize('NFKC');
+    searchTextCache.set(campaign, text);
+  }
+  return text;
+}
+
+function filterByPatterns(campaigns: readonly Campaign[], patterns: string[]): Campaign[] {
+  const expression = new RegExp(patterns.join(ANY_SPACES), 'i');
+  return campaigns.filter((campaign) => expression.test(getSearchText(campaign)));
+}
+
+/**
+ * Returns the campaigns whose title, brand or agency contains `query`, in their original order. Case,
+ * spaces and normalization form are ignored, and an initial consonant matches its syllables. If nothing
+ * matches exactly, the last syllable is treated as still being composed.
+ */
+export function searchCampaigns(campaigns: readonly Campaign[], query: string): readonly Campaign[] {
+  const characters = splitQuery(query);
+  const lastCharacter = characters.at(-1);
+  if (lastCharacter === undefined) return campaigns;
+
+  const patterns = characters.map(buildCharacterPattern);
+  const composingPatterns = [...patterns.slice(0, -1), buildComposingPattern(lastCharacter)];
+  const candidates = filterByPatterns(campaigns, composingPatterns);
+  if (composingPatterns.at(-1) === patterns.at(-1)) return candidates;
+  const exactMatches = filterByPatterns(candidates, patterns);
+  return exactMatches.length > 0 ? exactMatches : candidates;
+}

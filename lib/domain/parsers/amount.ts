@@ -41,11 +41,19 @@ function evaluateNumeral(numeral: string, units = UNITS): number {
   return hasOverlappingParts ? NaN : Number((coefficient * unit.multiplier + remainder).toPrecision(15));
 }
 
+/** Spaces between digits are allowed only as the thousands separators of a single number. */
+function hasTwoNumbers(input: string): boolean {
+  const digitRuns = input.match(/\d[\d,\s]*\d/g) ?? [];
+  const hasSplitRun = digitRuns.some((run) => /\s/.test(run) && !/^\d{1,3}(?:,? \d{3})+$/.test(run));
+  return hasSplitRun || /[영일이삼사오육칠팔구]{2}/.test(input);
+}
+
 /** Parses whole won from forms such as `50000`, `₩50,000`, `5만`, `1.5만`, `3만 5천원` and `오만원`. */
 export function parseAmount(text: string): ParseResult<number> {
   const input = normalizeInput(text).toLowerCase();
-  const hasTwoNumbers = /\d,?\s+(?!\d{3}\b)\d/.test(input) || /[영일이삼사오육칠팔구]{2}/.test(input);
-  if (input.length > MAX_INPUT_LENGTH || hasTwoNumbers) return rejectInput('form.amountInvalid');
+  if (input.length > MAX_INPUT_LENGTH || hasTwoNumbers(input)) return rejectInput('form.amountInvalid');
+  // A comma before one digit and a unit may be a decimal comma.
+  if (/,\d\s*[억만천k]/.test(input)) return rejectInput('form.amountAmbiguous');
 
   // Commas may be at any index, because the user edits a formatted value in place.
   const numeral = input

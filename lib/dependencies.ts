@@ -1,6 +1,7 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import type { DateString, TimeString } from './domain/dates';
+import type { Language } from './domain/records';
 
 export type Unsubscribe = () => void;
 
@@ -56,8 +57,15 @@ export interface LinkOpener {
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: DateString | TimeString;
-  onConfirm(value: DateString | TimeString): void;
-  onCancel(): void;
+  language: Language;
+  onChange(value: DateString | TimeString): void;
+  onDismiss(): void;
+}
+
+export interface DateTimePicker {
+  /** An inline picker needs a container and a confirm button; a dialog picker brings its own. */
+  presentation: 'inline' | 'dialog';
+  Component: React.ComponentType<DateTimePickerProps>;
 }
 
 /** Everything that an entry point hands to the app root. */
@@ -73,6 +81,5 @@ export interface Dependencies {
   clipboard: Clipboard;
   haptics: Haptics;
   links: LinkOpener;
-  /** Shows the picker for as long as it is mounted. */
-  DateTimePicker: React.ComponentType<DateTimePickerProps>;
+  dateTimePicker: DateTimePicker;
 }

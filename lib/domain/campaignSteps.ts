@@ -1,0 +1,34 @@
+import { createCampaignEdit } from './campaignEdits';
+import { listPlatformDeadlines } from './platformPosts';
+import {
+  CAMPAIGN_STEPS,
+  type Campaign,
+  type CampaignStatus,
+  type CampaignStep,
+  type Edit,
+  type RecordSet,
+} from './records';
+
+/** Returns null for a settled or cancelled campaign. */
+export function getNextStep(status: CampaignStatus): CampaignStep | null {
+  return status === 'cancelled' ? null : (CAMPAIGN_STEPS[CAMPAIGN_STEPS.indexOf(status) + 1] ?? null);
+}
+
+export function planCancellation(campaign: Campaign): Edit[] {
+  return [createCampaignEdit(campaign.id, { status: 'cancelled' })];
+}
+
+/**
+ * The status before a cancellation is not stored. The result is never past selected, because a
+ * guess must not close a visit or a deadline; the stepper restores to any other step.
+ */
+export function getRestoredStep(records: RecordSet, campaign: Campaign): CampaignStep {
+  const hasPosted = listPlatformDeadlines(records, campaign).some(
+    ({ postUrl, completedDate }) => postUrl ?? completedDate,
+  );
+  return campaign.selectedDate || campaign.visitAt || hasPosted ? 'selected' : 'applied';
+}
+
+export function planRestoration(records: RecordSet, campaign: Campaign): Edit[] {
+  return [createCampaignEdit(campaign.id, { status: getRestoredStep(records, campaign) })];
+}

@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import type { DateString, TimeString } from './domain/dates';
@@ -32,6 +33,15 @@ export interface Clock {
 export interface NetworkMonitor {
   /** Calls `listener` with the current state and again on every change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+/** The subset of WebSocket that the app uses. */
+export interface Socket {
+  addEventListener(type: 'open', listener: () => void): void;
+  addEventListener(type: 'message', listener: (event: { data?: unknown }) => void): void;
+  addEventListener(type: 'close', listener: (event: { code?: number }) => void): void;
+  send(data: string): void;
+  close(): void;
 }
 
 export interface ForegroundMonitor {
@@ -71,6 +81,9 @@ export interface DateTimePicker {
 /** Everything that an entry point hands to the app root. */
 export interface Dependencies {
   apiBaseUrl: string;
+  /** Replaces axios's default transport. */
+  httpAdapter?: AxiosAdapter;
+  createSocket(url: string): Socket;
   database: LocalDatabase;
   storage: KeyValueStorage;
   tokenStore: TokenStore;

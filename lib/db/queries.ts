@@ -1,0 +1,74 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { LocalDatabase } from '@/lib/dependencies';
+import { RecordDraft } from '@/lib/domain/recordDraft';
+import { EMPTY_RECORD_STATE, type RecordChange, type RecordState } from '@/lib/domain/recordState';
+
+import { records, syncCursor, tombstones } from './schema';
+
+/** Keeps a statement well below SQLite's limit of 32,766 bound parameters. */
+const ROWS_PER_INSERT = 500;
+
+export interface PullResult {
+  /** At most one change per record. */
+  changes: readonly RecordChange[];
+  cursor: string;
+  /** True when `changes` is the server's whole state and replaces every local row. */
+  isComplete: boolean;
+}
+
+export function readCursor(database: LocalDatabase): string | null {
+  return database.select().from(syncCursor).get()?.cursor ?? null;
+}
+
+export function readRecordState(database: LocalDatabase): RecordState {
+  const draft = new RecordDraft(EMPTY_RECORD_STATE);
+  for (const row of database.select().from(records).all()) draft.putChange(row);
+  for (const row of database.select().from(tombstones).all()) draft.putChange({ ...row, record: null });
+  return draft.toState();
+}
+
+function deleteAllRows(database: LocalDatabase): void {
+  for (const table of [records, tombstones, syncCursor]) database.delete(table).run();
+}
+
+function upsertRecords(database: LocalDatabase, rows: (typeof records.$inferInsert)[]): void {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    database
+      .insert(records)
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .onConflictDoUpdate({
+        target: [records.entity, records.id],
+        set: { record: sql`excluded.record`, fieldTimestamps: sql`excluded.field_timestamps` },
+      })
+      .run();
+  }
+}
+
+function replaceWithTombstone(database: LocalDatabase, row: typeof tombstones.$inferInsert): void {
+  database
+    .delete(records)
+    .where(and(eq(records.entity, row.entity), eq(records.id, row.id)))
+    .run();
+  database.insert(tombstones).values(row).onConflictDoNothing().run();
+}
+
+/** Stores the changes and the cursor in one transaction. */
+export function writePullResult(database: LocalDatabase, { changes, cursor, isComplete }: PullResult): void {
+  database.transaction((transaction) => {
+    if (isComplete) deleteAllRows(transaction);
+    upsertRecords(
+      transaction,
+      changes.filter((change) => change.record !== null),
+    );
+    for (const change of changes) {
+      if (change.record === null) replaceWithTombstone(transaction, change);
+    }
+    transaction.delete(syncCursor).run();
+    transaction.insert(syncCursor).values({ cursor }).run();
+  });
+}
+
+export function clearDatabase(database: LocalDatabase): void {
+  database.transaction(deleteAllRows);
+}

@@ -1,0 +1,107 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Session, User } from '@/lib/api/types';
+import type { Dependencies } from '@/lib/dependencies';
+import { createMutex } from '@/lib/sync/mutex';
+
+/** Names the owner of the local data. It is written before, and removed after, any of that data. */
+const OWNER_KEY = 'session:user';
+
+export interface SessionState {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** The owner of the local data. It stays set after the session expires. */
+  user: User | null;
+  token: string | null;
+  /** True after a 401. The local data and the queue are kept for the same user's next sign-in. */
+  isExpired: boolean;
+  /** Clears the local data first when it belongs to another user. */
+  startSession(session: Session): Promise<void>;
+  updateUser(user: User): Promise<void>;
+  /** Revokes the session on the server if it is reachable, then clears the local data. */
+  signOut(): Promise<void>;
+  /** Clears the local data without contacting the server. */
+  clearLocalSession(): Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+interface SessionOptions extends Pick<Dependencies, 'storage' | 'tokenStore'> {
+  loadUserData(): Promise<void>;
+  clearUserData(): Promise<void>;
+  /** Ends the session on the server. It must not reject. */
+  endRemoteSession(): Promise<void>;
+}
+
+interface SessionController {
+  store: SessionStore;
+  restoreSession(): Promise<void>;
+  expireSession(): void;
+}
+
+export function createSessionController(options: SessionOptions): SessionController {
+  const { storage, tokenStore } = options;
+  const runExclusive = createMutex();
+
+  const store = createStore<SessionState>(() => ({
+    status: 'loading',
+    user: null,
+    token: null,
+    isExpired: false,
+    startSession: (session) => runExclusive(() => startSession(session)),
+    updateUser: (user) => runExclusive(() => updateUser(user)),
+    clearLocalSession: () => runExclusive(clearLocalSession),
+    async signOut() {
+      await options.endRemoteSession();
+      await runExclusive(clearLocalSession);
+    },
+  }));
+
+  async function clearLocalSession(): Promise<void> {
+    store.setState({ status: 'signedOut', user: null, token: null, isExpired: false });
+    await tokenStore.deleteToken();
+    await options.clearUserData();
+    await storage.removeItem(OWNER_KEY);
+  }
+
+  async function startSession({ token, user }: Session): Promise<void> {
+    if (store.getState().user?.id !== user.id) await clearLocalSession();
+    await storage.setItem(OWNER_KEY, JSON.stringify(user));
+    await tokenStore.writeToken(token);
+    store.setState({ status: 'signedIn', user, token, isExpired: false });
+  }
+
+  async function updateUser(user: User): Promise<void> {
+    if (store.getState().user?.id !== user.id) return;
+    await storage.setItem(OWNER_KEY, JSON.stringify(user));
+    store.setState({ user });
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (store.getState().status !== 'loading') return;
+    const [ownerJson, token] = await Promise.all([storage.getItem(OWNER_KEY), tokenStore.readToken()]);
+    if (ownerJson === null) {
+      // The iOS keychain survives a reinstall, so a token without an owner is left over from an earlier one.
+      if (token !== null) await tokenStore.deleteToken();
+      store.setState({ status: 'signedOut' });
+      return;
+    }
+    await options.loadUserData();
+    const isExpired = token === null;
+    store.setState({
+      status: isExpired ? 'signedOut' : 'signedIn',
+      user: JSON.parse(ownerJson),
+      token,
+      isExpired,
+    });
+  }
+
+  function expireSession(): void {
+    store.setState({ status: 'signedOut', token: null, isExpired: true });
+    // If the deletion fails, the next launch gets another 401.
+    runExclusive(async () => {
+      if (store.getState().isExpired) await tokenStore.deleteToken();
+    }).catch(() => undefined);
+  }
+
+  return { store, restoreSession: () => runExclusive(restoreSession), expireSession };
+}

@@ -1,0 +1,66 @@
+/** Converts between the app's types, whose times are epoch milliseconds, and the JSON of `/sync`. */
+import type { Schemas } from '@/lib/api/types';
+import type { Mutation } from '@/lib/domain/mutations';
+import type { Entity, EntityRecord } from '@/lib/domain/records';
+import {
+  ENTITIES,
+  ENTITIES_CHILDREN_FIRST,
+  getFields,
+  type FieldTimestamps,
+  type RecordChange,
+  type RecordState,
+} from '@/lib/domain/recordState';
+
+export type WireMutation = Schemas['Mutation'];
+export type WireChange = Schemas['Change'];
+
+export function formatTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
+
+export function formatFieldTimestamps(timestamps: FieldTimestamps = {}): Record<string, string> {
+  return Object.fromEntries(Object.entries(timestamps).map(([name, time]) => [name, formatTimestamp(time)]));
+}
+
+export function parseFieldTimestamps(instants: Record<string, string> = {}): FieldTimestamps {
+  const timestamps: Record<string, number> = {};
+  for (const name in instants) timestamps[name] = Date.parse(instants[name] ?? '');
+  return timestamps;
+}
+
+export function toWireMutation(mutation: Mutation & { mutationId?: string }): WireMutation {
+  return { ...mutation, updatedAt: formatTimestamp(mutation.updatedAt) };
+}
+
+export function fromWireChange(change: WireChange): RecordChange {
+  const { entity, id } = change;
+  const updatedAt = Date.parse(change.updatedAt);
+  if (change.deleted) return { entity, id, record: null, deletedAt: updatedAt };
+  const record = { ...change.fields, id, updatedAt } as EntityRecord<Entity>;
+  return { entity, id, record, fieldTimestamps: parseFieldTimestamps(change.fieldUpdatedAt) };
+}
+
+/** Lists the mutations that bring `state` back to a restored server: records parents first, then tombstones. */
+export function listReuploadMutations(state: RecordState): WireMutation[] {
+  const upserts = ENTITIES.flatMap((entity) =>
+    Array.from<EntityRecord<Entity>, WireMutation>(state.records[entity].values(), (record) => ({
+      entity,
+      id: record.id,
+      operation: 'upsert',
+      updatedAt: formatTimestamp(record.updatedAt),
+      fields: getFields(record),
+      fieldUpdatedAt: formatFieldTimestamps(state.fieldTimestamps[entity].get(record.id)),
+      isReupload: true,
+    })),
+  );
+  const deletes = ENTITIES_CHILDREN_FIRST.flatMap((entity) =>
+    Array.from(state.tombstones[entity], ([id, deletedAt]): WireMutation => ({
+      entity,
+      id,
+      operation: 'delete',
+      updatedAt: formatTimestamp(deletedAt),
+      isReupload: true,
+    })),
+  );
+  return [...upserts, ...deletes];
+}

@@ -49,8 +49,8 @@ describe('cases shared with the server', () => {
 
 describe('payments', () => {
   test('an unpaid settlement is open on its expected date', () => {
-    expect(listOpenEvents(buildPaymentRecords({}, {}))).toMatchObject([
-      { type: 'payment', date: '2027-06-10' },
+    expect(listJuneEvents(buildPaymentRecords({}, {}))).toMatchObject([
+      { type: 'payment', date: '2027-06-10', isOpen: true },
     ]);
   });
 

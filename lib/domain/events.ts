@@ -125,14 +125,13 @@ export function listCampaignEvents(records: RecordSet, campaign: Campaign): read
   return events;
 }
 
-function getPaymentDate(settlement: Settlement): DateString | null {
-  return settlement.paidDate ?? settlement.expectedDate;
-}
-
-function derivePaymentEvent(records: RecordSet, settlement: Settlement): PaymentEvent | null {
+function derivePaymentEvent(
+  records: RecordSet,
+  settlement: Settlement,
+  date: DateString,
+): PaymentEvent | null {
   const campaign = records.campaign.get(settlement.campaignId);
-  const date = getPaymentDate(settlement);
-  if (date === null || !campaign || campaign.status === 'cancelled') return null;
+  if (!campaign || campaign.status === 'cancelled') return null;
   if (!isSettlementCounted(settlement, campaign)) return null;
   const { title, platforms } = campaign;
   const isOpen = !isSettlementPaid(settlement);
@@ -165,65 +164,71 @@ export function compareEvents(first: ScheduleEvent, second: ScheduleEvent): numb
   return first.id < second.id ? -1 : 1;
 }
 
-/** `filters` skip records before their events are derived, which is what keeps a long history cheap. */
-function collectEvents(
-  records: RecordSet,
-  filters: {
-    campaign(campaign: Campaign): boolean;
-    settlement(settlement: Settlement): boolean;
-    event(event: ScheduleEvent): boolean;
-  },
-): ScheduleEvent[] {
-  const events: ScheduleEvent[] = [];
-  function addEvent(event: ScheduleEvent | null): void {
-    if (event && filters.event(event)) events.push(event);
-  }
-  records.campaign.forEach((campaign) => {
-    if (filters.campaign(campaign)) listCampaignEvents(records, campaign).forEach(addEvent);
-  });
-  records.settlement.forEach((settlement) => {
-    if (filters.settlement(settlement)) addEvent(derivePaymentEvent(records, settlement));
-  });
-  records.weddingItem.forEach((weddingItem) => addEvent(deriveWeddingTaskEvent(weddingItem)));
-  return events.sort(compareEvents);
+function listWeddingTaskEvents(records: RecordSet): WeddingTaskEvent[] {
+  return [...records.weddingItem.values()].flatMap((item) => deriveWeddingTaskEvent(item) ?? []);
 }
 
 const openEventCache = new WeakMap<RecordSet, ScheduleEvent[]>();
 
-/** Returns every open event, sorted. Home, the widget and reminders share the result. */
+/** Returns the open events other than payments, sorted. Home, the widget and reminders share the result. */
 export function listOpenEvents(records: RecordSet): readonly ScheduleEvent[] {
-  const events =
-    openEventCache.get(records) ??
-    collectEvents(records, {
-      campaign: ({ status }) => status !== 'settled' && status !== 'published' && status !== 'cancelled',
-      settlement: (settlement) => !isSettlementPaid(settlement),
-      event: (event) => event.isOpen,
-    });
-  openEventCache.set(records, events);
+  const cachedEvents = openEventCache.get(records);
+  if (cachedEvents) return cachedEvents;
+
+  const events: ScheduleEvent[] = listWeddingTaskEvents(records);
+  records.campaign.forEach((campaign) => {
+    const { status } = campaign;
+    if (status === 'settled' || status === 'published' || status === 'cancelled') return;
+    events.push(...listCampaignEvents(records, campaign));
+  });
+  const openEvents = events.filter((event) => event.isOpen).sort(compareEvents);
+  openEventCache.set(records, openEvents);
+  return openEvents;
+}
+
+/** Returns the open and closed payments from `startDate` to `endDate` inclusive, unsorted. */
+export function listPaymentEvents(
+  records: RecordSet,
+  startDate: DateString,
+  endDate: DateString,
+): PaymentEvent[] {
+  const events: PaymentEvent[] = [];
+  records.settlement.forEach((settlement) => {
+    const date = settlement.paidDate ?? settlement.expectedDate;
+    if (date === null || date < startDate || date > endDate) return;
+    const event = derivePaymentEvent(records, settlement, date);
+    if (event) events.push(event);
+  });
   return events;
 }
 
-/** Returns the open and closed events from `startDate` to `endDate` inclusive, sorted. */
+/** Returns the open and closed events of every type from `startDate` to `endDate` inclusive, sorted. */
 export function listEvents(records: RecordSet, startDate: DateString, endDate: DateString): ScheduleEvent[] {
-  const isInRange = (date: DateString | null): boolean =>
-    date !== null && date >= startDate && date <= endDate;
   // An instant's date prefix is within a day of its date in Seoul.
   const minInstant = addDays(startDate, -1);
   const maxInstant = addDays(endDate, 2);
 
-  const campaignIdsWithPostInRange = new Set<string>();
-  records.platformPost.forEach((post) => {
-    if (isInRange(post.deadline)) campaignIdsWithPostInRange.add(post.campaignId);
+  // Comparing the stored dates first avoids deriving the events of years of history.
+  const candidates = new Set<Campaign>();
+  records.campaign.forEach((campaign) => {
+    const { deadline, visitAt, visitWindowEnd, publishDate } = campaign;
+    const isCandidate =
+      (deadline !== null && deadline >= startDate && deadline <= endDate) ||
+      (visitAt !== null && visitAt > minInstant && visitAt < maxInstant) ||
+      (visitWindowEnd !== null && visitWindowEnd >= startDate && visitWindowEnd <= endDate) ||
+      (publishDate !== null && publishDate >= startDate && publishDate <= endDate);
+    if (isCandidate) candidates.add(campaign);
+  });
+  records.platformPost.forEach(({ campaignId, deadline }) => {
+    if (deadline === null || deadline < startDate || deadline > endDate) return;
+    const campaign = records.campaign.get(campaignId);
+    if (campaign) candidates.add(campaign);
   });
 
-  return collectEvents(records, {
-    campaign: ({ id, deadline, visitAt, visitWindowEnd, publishDate }) =>
-      isInRange(deadline) ||
-      (visitAt !== null && visitAt > minInstant && visitAt < maxInstant) ||
-      isInRange(visitWindowEnd) ||
-      isInRange(publishDate) ||
-      campaignIdsWithPostInRange.has(id),
-    settlement: (settlement) => isInRange(getPaymentDate(settlement)),
-    event: (event) => isInRange(event.date),
-  });
+  const events: ScheduleEvent[] = [
+    ...listWeddingTaskEvents(records),
+    ...listPaymentEvents(records, startDate, endDate),
+  ];
+  candidates.forEach((campaign) => events.push(...listCampaignEvents(records, campaign)));
+  return events.filter(({ date }) => date >= startDate && date <= endDate).sort(compareEvents);
 }

@@ -6,7 +6,9 @@ const SYLLABLES_PER_INITIAL = 588;
 const SYLLABLES_PER_VOWEL = 28;
 /** Final consonants in Unicode order; a compound one is spelled as the two keys that type it. */
 const FINAL_CONSONANTS =
-  'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'.split(' ');
+  'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'.split(
+    ' ',
+  );
 /** Keyboards merge these pairs when two initial consonants are typed in a row. */
 const COMPOUND_CONSONANTS: Record<string, string> = {
   ㄳ: 'ㄱㅅ',
@@ -58,25 +60,29 @@ function splitQuery(query: string): string[] {
   return [...expandedQuery.normalize('NFKC').replace(/\s/g, '')];
 }
 
-const searchTextCache = new WeakMap<Campaign, string>();
+const searchTextCache = new WeakMap<readonly Campaign[], string[]>();
 
-function getSearchText(campaign: Campaign): string {
-  let text = searchTextCache.get(campaign);
-  if (text === undefined) {
-    // NUL cannot be typed, so no match spans two fields.
-    text = `${campaign.title}\0${campaign.brand ?? ''}\0${campaign.agency ?? ''}`.normalize('NFKC');
-    searchTextCache.set(campaign, text);
-  }
-  return text;
+/** Stored text never contains NUL. One `normalize` call over the joined text is faster than one per campaign. */
+function getSearchTexts(campaigns: readonly Campaign[]): string[] {
+  const texts =
+    searchTextCache.get(campaigns) ??
+    campaigns
+      .map(({ title, brand, agency }) => `${title}\x01${brand ?? ''}\x01${agency ?? ''}`)
+      .join('\0')
+      .normalize('NFKC')
+      .split('\0');
+  searchTextCache.set(campaigns, texts);
+  return texts;
 }
 
-function filterByPatterns(campaigns: readonly Campaign[], patterns: string[]): Campaign[] {
+function findMatches(campaigns: readonly Campaign[], patterns: string[]): Campaign[] {
   const expression = new RegExp(patterns.join(ANY_SPACES), 'i');
-  return campaigns.filter((campaign) => expression.test(getSearchText(campaign)));
+  const texts = getSearchTexts(campaigns);
+  return campaigns.filter((_campaign, index) => expression.test(texts[index] ?? ''));
 }
 
 /**
- * Returns the campaigns whose title, brand or agency contains `query`, in their original order. Case,
+ * Returns the campaigns whose title, brand or agency contains `query`. Case,
  * spaces and normalization form are ignored, and an initial consonant matches its syllables. If nothing
  * matches exactly, the last syllable is treated as still being composed.
  */
@@ -86,9 +92,7 @@ export function searchCampaigns(campaigns: readonly Campaign[], query: string): 
   if (lastCharacter === undefined) return campaigns;
 
   const patterns = characters.map(buildCharacterPattern);
-  const composingPatterns = [...patterns.slice(0, -1), buildComposingPattern(lastCharacter)];
-  const candidates = filterByPatterns(campaigns, composingPatterns);
-  if (composingPatterns.at(-1) === patterns.at(-1)) return candidates;
-  const exactMatches = filterByPatterns(candidates, patterns);
-  return exactMatches.length > 0 ? exactMatches : candidates;
+  const exactMatches = findMatches(campaigns, patterns);
+  if (exactMatches.length > 0) return exactMatches;
+  return findMatches(campaigns, [...patterns.slice(0, -1), buildComposingPattern(lastCharacter)]);
 }

@@ -1,6 +1,61 @@
 import { defineMessages } from '../defineMessages';
 
-export const agenda = defineMessages({
-  ko: {},
-  en: {},
+export const eventType = defineMessages({
+  ko: {
+    visit: '방문',
+    visitWindowEnd: '방문 기한',
+    deadline: '마감',
+    publication: '발행',
+    payment: '입금',
+    weddingTask: '웨딩',
+  },
+  en: {
+    visit: 'Visit',
+    visitWindowEnd: 'Last visit day',
+    deadline: 'Deadline',
+    publication: 'Publish',
+    payment: 'Payment',
+    weddingTask: 'Wedding',
+  },
+});
+
+export const holiday = defineMessages({
+  ko: {
+    substitute: '대체휴일',
+    election: '선거일',
+    temporary: '임시휴일',
+    newYear: '신정',
+    seollal: '설날',
+    independenceMovement: '삼일절',
+    labour: '노동절',
+    children: '어린이날',
+    buddha: '부처님 오신 날',
+    memorial: '현충일',
+    constitution: '제헌절',
+    liberation: '광복절',
+    chuseok: '추석',
+    foundation: '개천절',
+    hangul: '한글날',
+    christmas: '성탄절',
+    other: '공휴일',
+  },
+  en: {
+    substitute: 'Substitute holiday',
+    election: 'Election Day',
+    temporary: 'Temporary holiday',
+    newYear: 'New Year’s Day',
+    seollal: 'Seollal',
+    independenceMovement: 'March 1st Day',
+    labour: 'Labour Day',
+    children: 'Children’s Day',
+    buddha: 'Buddha’s Birthday',
+    memorial: 'Memorial Day',
+    constitution: 'Constitution Day',
+    liberation: 'Liberation Day',
+    chuseok: 'Chuseok',
+    foundation: 'Foundation Day',
+    hangul: 'Hangul Day',
+    christmas: 'Christmas',
+    other: 'Public holiday',
+  },
 });

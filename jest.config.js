@@ -14,6 +14,7 @@ const transformedPackages = [
   '@hyunbinseo',
   'standard-navigation',
   'uuid',
+  'yaml',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${transformedPackages.join('|')})`];
 

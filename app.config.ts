@@ -113,6 +113,8 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/images/monochrome-icon.png',
         backgroundColor: INK_COLOR,
       },
+      // Without it, Android 12 and later may delay a reminder by up to an hour.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -3,6 +3,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 import type { DateString, TimeString } from './domain/dates';
 import type { Language } from './domain/records';
+import type { PushGateway } from './reminders/pushGateway';
 
 export type Unsubscribe = () => void;
 
@@ -95,4 +96,5 @@ export interface Dependencies {
   haptics: Haptics;
   links: LinkOpener;
   dateTimePicker: DateTimePicker;
+  pushGateway: PushGateway;
 }

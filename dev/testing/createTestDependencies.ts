@@ -4,6 +4,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 
 import { InMemoryServer } from '@/dev/inMemoryServer/server';
 import { openInMemoryDatabase } from '@/dev/standIns/database';
+import { createFakePushGateway } from '@/dev/standIns/fakePushGateway';
 import type { Dependencies } from '@/lib/dependencies';
 
 import { fakeDateTimePicker } from './fakeDateTimePicker';
@@ -54,6 +55,7 @@ export async function createTestDependencies(options: TestDependencyOptions = {}
       openSystemSettings: jest.fn(async () => {}),
     },
     dateTimePicker: fakeDateTimePicker,
+    pushGateway: createFakePushGateway(),
   } satisfies Dependencies;
   return { ...dependencies, server };
 }

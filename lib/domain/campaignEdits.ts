@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { addDays, getSeoulDate, toInstant, type DateString, type TimeString } from './dates';
 import { DEFAULT_FIELDS } from './defaults';
 import { MAX_AMOUNT, MAX_DATE } from './limits';
@@ -69,13 +71,13 @@ export function getInitialDeadline(fields: Partial<CampaignFields>): DateString 
   return fields.deadline ?? getRelativeDeadline(visitDate, fields.deadlineOffsetDays ?? null);
 }
 
-/** Returns the entries of `values` that differ from `baseline`. Arrays are compared by content. */
+/** Returns the defined entries of `values` that differ from `baseline`. Arrays are compared by content. */
 export function pickChangedFields<Values extends object>(
   baseline: Partial<Values>,
   values: Values,
 ): Partial<Values> {
   const entries = Object.entries(values).filter(
-    ([key, value]) => JSON.stringify(value) !== JSON.stringify(baseline[key as keyof Values]),
+    ([key, value]) => value !== undefined && !isEqual(value, baseline[key as keyof Values]),
   );
   return Object.fromEntries(entries) as Partial<Values>;
 }

@@ -1,0 +1,31 @@
+import { listBenefits } from '@/lib/domain/adDisclosure';
+import type { Campaign, Language, RecordSet } from '@/lib/domain/records';
+
+import type { Translator } from './translator';
+
+/** In NFD, a syllable with a final consonant ends with a jongseong character. */
+function hasFinalConsonant(word: string): boolean {
+  return /[\u11A8-\u11C2]$/.test(word.normalize('NFD'));
+}
+
+function joinNouns(nouns: string[], language: Language): string {
+  const lastNoun = nouns.at(-1) ?? '';
+  const otherNouns = nouns.slice(0, -1).join(', ');
+  if (otherNouns === '') return lastNoun;
+  if (language === 'en') return `${otherNouns} and ${lastNoun}`;
+  return `${otherNouns}${hasFinalConsonant(otherNouns) ? '과' : '와'} ${lastNoun}`;
+}
+
+/** Returns the line for the top of a post, which names the sponsor and everything received. */
+export function formatAdDisclosure(
+  { t, language }: Translator,
+  records: RecordSet,
+  campaign: Campaign,
+): string {
+  const nouns = listBenefits(records, campaign).map((benefit) => t(`disclosure.benefit_${benefit}`));
+  const benefits = joinNouns(nouns, language);
+  const parameters = { benefits, particle: hasFinalConsonant(benefits) ? '을' : '를' };
+  return campaign.brand === null
+    ? t('disclosure.withoutSponsor', parameters)
+    : t('disclosure.withSponsor', { ...parameters, sponsor: campaign.brand });
+}

@@ -18,9 +18,16 @@ export interface Translator extends Formatters {
   t: Translate;
 }
 
+/** The default replaces placeholders in turn, and so also a `%{name}` inside the user's own text. */
+const interpolateOnce: I18n['interpolate'] = (i18n, message, parameters) =>
+  message.replace(i18n.placeholder, (placeholder, name: string) =>
+    String(parameters[name] ?? i18n.missingPlaceholder(i18n, placeholder, message, parameters)),
+  );
+
 function createTranslator(language: Language): Translator {
   const scopes = Object.entries(messages).map(([scope, scopeMessages]) => [scope, scopeMessages[language]]);
   const i18n = new I18n({ [language]: Object.fromEntries(scopes) }, { locale: language });
+  i18n.interpolate = interpolateOnce;
   return { language, t: (key, parameters) => i18n.t(key, parameters), ...createFormatters(language) };
 }
 

@@ -89,10 +89,23 @@ export function listCampaignSettlements(records: RecordSet, campaignId: string):
   return index.get(campaignId) ?? NO_SETTLEMENTS;
 }
 
+const unpaidCampaignIdsCache = new WeakMap<RecordSet['settlement'], Set<string>>();
+
+/** Returns the ids of the campaigns that have an unpaid settlement above 0 won, counted or not. */
+function getUnpaidCampaignIds(settlements: RecordSet['settlement']): Set<string> {
+  let campaignIds = unpaidCampaignIdsCache.get(settlements);
+  if (!campaignIds) {
+    campaignIds = new Set();
+    for (const { campaignId, amount, paidDate } of settlements.values()) {
+      if (paidDate === null && amount > 0) campaignIds.add(campaignId);
+    }
+    unpaidCampaignIdsCache.set(settlements, campaignIds);
+  }
+  return campaignIds;
+}
+
 /** Returns true for a settled campaign and for a published one with nothing to collect; false if cancelled. */
 export function isCampaignFinished(records: RecordSet, campaign: Campaign): boolean {
   if (campaign.status !== 'published') return campaign.status === 'settled';
-  return !listCampaignSettlements(records, campaign.id).some((settlement) =>
-    isSettlementUnpaid(settlement, campaign),
-  );
+  return !getUnpaidCampaignIds(records.settlement).has(campaign.id);
 }

@@ -56,6 +56,10 @@ export function getMonth(date: DateString): MonthString {
   return date.slice(0, 7);
 }
 
+export function getYear(date: DateString | MonthString): number {
+  return Number(date.slice(0, 4));
+}
+
 export function addMonths(month: MonthString, monthCount: number): MonthString {
   const firstDay = new Date(`${month}-01`);
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);

@@ -43,6 +43,10 @@ export function getNetAmount({ type, amount, withholdingType, netAmount }: TaxFi
   return withholdingType === 'none' ? amount : estimateWithholding(amount, withholdingType).netAmount;
 }
 
+export function isNetAmountEstimated({ type, withholdingType, netAmount }: TaxFields): boolean {
+  return type === 'fee' && withholdingType !== 'none' && netAmount === null;
+}
+
 export function getTaxWithheld(settlement: TaxFields): number {
   return settlement.amount - getNetAmount(settlement);
 }

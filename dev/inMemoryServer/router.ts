@@ -40,6 +40,7 @@ export class Router {
   /** Every request received, oldest first. */
   readonly requests: { route: string; body: unknown }[] = [];
   private readonly routes: { matcher: RegExp; handler: RouteHandler }[] = [];
+  private readonly responseInterceptors = new Map<string, () => void | Promise<void>>();
 
   /** `pattern` is a method and a path, such as `GET /campaigns/:id`. A later route replaces an earlier one. */
   addRoute<Body = never>(pattern: string, handler: RouteHandler<Body>): () => void {
@@ -48,16 +49,24 @@ export class Router {
     return () => void this.routes.splice(this.routes.indexOf(route), 1);
   }
 
+  /** Runs `interceptor` once, between the next handling of `route` and its response, to delay or drop it. */
+  interceptNextResponse(route: string, interceptor: () => void | Promise<void>): void {
+    this.responseInterceptors.set(route, interceptor);
+  }
+
   readonly adapter: AxiosAdapter = async (config) => {
     if (config.signal?.aborted) throw new CanceledError(undefined, config);
-    const { status, body } = await this.dispatch(config);
+    const route = `${config.method?.toUpperCase()} ${config.url}`;
+    const interceptor = this.responseInterceptors.get(route);
+    this.responseInterceptors.delete(route);
+    const { status, body } = await this.dispatch(route, config);
+    await interceptor?.();
     const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(body) ?? '' };
     if (config.validateStatus?.(status) ?? true) return response;
     throw new AxiosError(`Request failed with status code ${status}`, undefined, config, undefined, response);
   };
 
-  private async dispatch(config: InternalAxiosRequestConfig): Promise<RouteResponse> {
-    const route = `${config.method?.toUpperCase()} ${config.url}`;
+  private async dispatch(route: string, config: InternalAxiosRequestConfig): Promise<RouteResponse> {
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : undefined;
     const token = /^Bearer (.+)$/.exec(String(config.headers.get('Authorization')))?.[1] ?? null;
     this.requests.push({ route, body });

@@ -35,9 +35,8 @@ export function startBackgroundWork(options: BackgroundWorkOptions): Unsubscribe
       apiBaseUrl: dependencies.apiBaseUrl,
       createSocket: dependencies.createSocket,
       token,
-      onCursor(cursor) {
-        if (cursor !== replica.state.cursor) void scheduler.requestSync();
-      },
+      // The notification of this device's own push usually arrives before the response to that push.
+      onCursor: (cursor) => void scheduler.requestSyncUnless(() => cursor === replica.state.cursor),
       // The sync's 401 ends the session, so that there is one code path for expiry.
       onUnauthorized: () => void scheduler.requestSync(),
     });

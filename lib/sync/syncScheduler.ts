@@ -40,6 +40,12 @@ export class SyncScheduler {
     return this.waitingRun;
   }
 
+  /** Syncs unless `isUpToDate` returns true once the running and waiting syncs have ended. */
+  async requestSyncUnless(isUpToDate: () => boolean): Promise<void> {
+    if (await this.runExclusive(async () => isUpToDate())) return;
+    await this.requestSync();
+  }
+
   private async attemptSync(signal: AbortSignal): Promise<void> {
     clearTimeout(this.retryTimer);
     this.onProgress({ isSyncing: true });

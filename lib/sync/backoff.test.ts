@@ -1,0 +1,10 @@
+import { getBackoffDelayMs } from './backoff';
+
+test('the delay doubles from one second up to one minute', () => {
+  const delays = [1, 2, 3, 7, 2000].map((failureCount) => getBackoffDelayMs(failureCount, 1));
+  expect(delays).toEqual([1000, 2000, 4000, 60_000, 60_000]);
+});
+
+test('jitter shortens the delay by at most half', () => {
+  expect(getBackoffDelayMs(3, 0)).toBe(2000);
+});

@@ -5,7 +5,6 @@ const APP_IDENTIFIER = 'app.duedam';
 /** Shared by the app, the widget extension and the share extension. */
 const APP_GROUP = `group.${APP_IDENTIFIER}`;
 const INK_COLOR = '#252C3D';
-const ANDROID_WIDGET_UPDATE_PERIOD_MS = 30 * 60_000;
 
 /** The widget pickers cannot be localized through the config plugins, so their text is Korean. */
 const WIDGET_DESCRIPTION = '오늘의 방문과 마감을 홈 화면에서 바로 확인해요';
@@ -26,28 +25,46 @@ function readApiBaseUrl(): string {
   return API_BASE_URL.trim().replace(/\/+$/, '');
 }
 
-/** Widget names must match widgets/android/widgetNames.ts. */
+const androidWidgetDefaults = {
+  description: WIDGET_DESCRIPTION,
+  resizeMode: 'horizontal|vertical',
+  updatePeriodMillis: 30 * 60_000,
+} as const;
+
+/** The names must match ANDROID_WIDGET_SIZES in widgets/android/renderAndroidWidget.tsx. */
 const androidWidgets: WithAndroidWidgetsParams = {
-  widgets: (
-    [
-      { name: 'TodayCount', label: '오늘 할 일', cells: [2, 2], minWidth: '120dp', minHeight: '120dp' },
-      { name: 'TodayList', label: '오늘 일정', cells: [4, 2], minWidth: '250dp', minHeight: '120dp' },
-      {
-        name: 'MonthCalendar',
-        label: '이번 달 캘린더',
-        cells: [4, 4],
-        minWidth: '250dp',
-        minHeight: '300dp',
-      },
-    ] as const
-  ).map(({ cells, ...widget }) => ({
-    ...widget,
-    description: WIDGET_DESCRIPTION,
-    targetCellWidth: cells[0],
-    targetCellHeight: cells[1],
-    resizeMode: 'horizontal|vertical',
-    updatePeriodMillis: ANDROID_WIDGET_UPDATE_PERIOD_MS,
-  })),
+  widgets: [
+    {
+      ...androidWidgetDefaults,
+      name: 'TodayCount',
+      label: '오늘 할 일',
+      previewImage: './assets/images/widget-preview-small.png',
+      minWidth: '120dp',
+      minHeight: '136dp',
+      targetCellWidth: 2,
+      targetCellHeight: 2,
+    },
+    {
+      ...androidWidgetDefaults,
+      name: 'TodayList',
+      label: '오늘 일정',
+      previewImage: './assets/images/widget-preview-medium.png',
+      minWidth: '250dp',
+      minHeight: '110dp',
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+    },
+    {
+      ...androidWidgetDefaults,
+      name: 'MonthCalendar',
+      label: '이번 달 캘린더',
+      previewImage: './assets/images/widget-preview-large.png',
+      minWidth: '250dp',
+      minHeight: '320dp',
+      targetCellWidth: 4,
+      targetCellHeight: 4,
+    },
+  ],
 };
 
 const iosWidgets = {
@@ -55,7 +72,7 @@ const iosWidgets = {
   groupIdentifier: APP_GROUP,
   widgets: [
     {
-      // Must match the name passed to createWidget in widgets/ios/.
+      // Must match the name passed to createWidget in lib/native/widgetUpdater.ts.
       name: 'ScheduleWidget',
       displayName: '오늘 일정',
       description: WIDGET_DESCRIPTION,

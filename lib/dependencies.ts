@@ -4,6 +4,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { DateString, TimeString } from './domain/dates';
 import type { Language } from './domain/records';
 import type { PushGateway } from './reminders/pushGateway';
+import type { WidgetSnapshot } from './widget/snapshot';
 
 export type Unsubscribe = () => void;
 
@@ -79,6 +80,11 @@ export interface DateTimePicker {
   Component: React.ComponentType<DateTimePickerProps>;
 }
 
+export interface WidgetUpdater {
+  /** Replaces the stored snapshot atomically and redraws the home-screen widgets. */
+  writeSnapshot(snapshot: WidgetSnapshot): Promise<void>;
+}
+
 /** Everything that an entry point hands to the app root. */
 export interface Dependencies {
   apiBaseUrl: string;
@@ -96,5 +102,6 @@ export interface Dependencies {
   haptics: Haptics;
   links: LinkOpener;
   dateTimePicker: DateTimePicker;
+  widget: WidgetUpdater;
   pushGateway: PushGateway;
 }

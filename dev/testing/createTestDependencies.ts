@@ -5,6 +5,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 import { InMemoryServer } from '@/dev/inMemoryServer/server';
 import { openInMemoryDatabase } from '@/dev/standIns/database';
 import { createFakePushGateway } from '@/dev/standIns/fakePushGateway';
+import { createFakeWidgetUpdater } from '@/dev/standIns/fakeWidgetUpdater';
 import type { Dependencies } from '@/lib/dependencies';
 
 import { fakeDateTimePicker } from './fakeDateTimePicker';
@@ -55,6 +56,7 @@ export async function createTestDependencies(options: TestDependencyOptions = {}
       openSystemSettings: jest.fn(async () => {}),
     },
     dateTimePicker: fakeDateTimePicker,
+    widget: createFakeWidgetUpdater(),
     pushGateway: createFakePushGateway(),
   } satisfies Dependencies;
   return { ...dependencies, server };

@@ -85,6 +85,20 @@ export interface WidgetUpdater {
   writeSnapshot(snapshot: WidgetSnapshot): Promise<void>;
 }
 
+export interface FileType {
+  mimeType: string;
+  /** The iOS counterpart of `mimeType`. */
+  uniformTypeIdentifier: string;
+}
+
+export interface FileSharer {
+  /** Replaces any temporary file of the same name and returns the file's URI. */
+  writeTemporaryFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
+  /** Opens the share sheet and resolves when it closes, also when the user dismisses it. */
+  shareFile(uri: string, type: FileType): Promise<void>;
+  deleteTemporaryFiles(): Promise<void>;
+}
+
 /** Everything that an entry point hands to the app root. */
 export interface Dependencies {
   apiBaseUrl: string;
@@ -104,4 +118,5 @@ export interface Dependencies {
   dateTimePicker: DateTimePicker;
   widget: WidgetUpdater;
   pushGateway: PushGateway;
+  fileSharer: FileSharer;
 }

@@ -10,6 +10,7 @@ import type { Dependencies } from '@/lib/dependencies';
 
 import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { FakeClock, FakeForeground, FakeNetwork, InMemoryStorage, InMemoryTokenStore } from './fakeDevice';
+import { FakeFileSharer } from './fakeFileSharer';
 
 /** 09:00 on Tuesday 15 June 2027 in Seoul. */
 export const TEST_TIME = Date.parse('2027-06-15T00:00:00Z');
@@ -58,6 +59,7 @@ export async function createTestDependencies(options: TestDependencyOptions = {}
     dateTimePicker: fakeDateTimePicker,
     widget: createFakeWidgetUpdater(),
     pushGateway: createFakePushGateway(),
+    fileSharer: new FakeFileSharer(),
   } satisfies Dependencies;
   return { ...dependencies, server };
 }

@@ -395,13 +395,10 @@ components:
 
     User:
       type: object
-      required: [id, email, phone, summaryOptIn, summaryConsentAt, timezone, createdAt]
+      required: [id, email, timezone, createdAt]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
-        phone: { type: string, nullable: true, description: The verified phone number. }
-        summaryOptIn: { type: boolean }
-        summaryConsentAt: { type: string, format: date-time, nullable: true }
         timezone: { type: string, example: Asia/Seoul }
         createdAt: { type: string, format: date-time }
 
@@ -462,16 +459,18 @@ components:
       properties:
         entity: { $ref: '#/components/schemas/Entity' }
         id: { type: string, format: uuid }
-        updatedAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time, x-go-type: string }
         deleted: { type: boolean }
         fields:
           type: object
           description: Every field of the record; empty for a tombstone.
           additionalProperties: true
+          x-go-type: json.RawMessage
         fieldUpdatedAt:
           type: object
           description: When each field was last written. Defaults and derived values have no entry.
           additionalProperties: { type: string, format: date-time }
+          x-go-type: json.RawMessage
 
     SyncRequest:
       type: object
@@ -574,7 +573,8 @@ components:
     Campaign:
       x-go-type: map[string]any
       allOf:
-        - $ref: '#/components/schemas/CampaignWrite'
+        - $ref: '#/components/schemas/CampaignFields'
+        - $ref: '#/components/schemas/RecordMetadata'
       required:
         [
           id,
@@ -645,7 +645,8 @@ components:
     Settlement:
       x-go-type: map[string]any
       allOf:
-        - $ref: '#/components/schemas/SettlementWrite'
+        - $ref: '#/components/schemas/SettlementFields'
+        - $ref: '#/components/schemas/RecordMetadata'
       required:
         [
           id,
@@ -679,7 +680,8 @@ components:
     WeddingCategory:
       x-go-type: map[string]any
       allOf:
-        - $ref: '#/components/schemas/WeddingCategoryWrite'
+        - $ref: '#/components/schemas/WeddingCategoryFields'
+        - $ref: '#/components/schemas/RecordMetadata'
       required: [id, updatedAt, name, order, isDefault]
 
     WeddingItemFields:
@@ -704,7 +706,8 @@ components:
     WeddingItem:
       x-go-type: map[string]any
       allOf:
-        - $ref: '#/components/schemas/WeddingItemWrite'
+        - $ref: '#/components/schemas/WeddingItemFields'
+        - $ref: '#/components/schemas/RecordMetadata'
       required: [id, updatedAt, categoryId, title, dueDate, budget, actualCost, done, order]
 
     SettingsFields:

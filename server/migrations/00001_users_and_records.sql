@@ -1,0 +1,69 @@
+-- +goose Up
+CREATE TABLE users (
+    id         uuid PRIMARY KEY,
+    email      text NOT NULL,
+    timezone   text NOT NULL,
+    -- Incremented once per changed record.
+    revision   bigint NOT NULL DEFAULT 0,
+    created_at timestamptz NOT NULL,
+    deleted_at timestamptz
+);
+CREATE UNIQUE INDEX users_email_idx ON users (email) WHERE deleted_at IS NULL;
+
+CREATE TABLE sessions (
+    id         uuid PRIMARY KEY,
+    user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+
+-- Subjects and keys contain addresses and phone numbers, so only their SHA-256 hashes are stored.
+CREATE TABLE one_time_codes (
+    subject_hash  bytea PRIMARY KEY,
+    code_hash     bytea NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);
+
+CREATE TABLE rate_counters (
+    key_hash      bytea PRIMARY KEY,
+    request_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);
+
+-- One row. The epoch is part of every sync cursor and is renewed after a restore.
+CREATE TABLE sync_epoch (
+    is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
+    epoch        uuid NOT NULL DEFAULT gen_random_uuid()
+);
+INSERT INTO sync_epoch DEFAULT VALUES;
+
+-- Records are merged field by field and always read whole, so all entities share one table and one
+-- revision index. openapi.yaml defines the fields; json (not jsonb) is sent to clients without conversion.
+CREATE TABLE records (
+    user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    entity           text COLLATE "C" NOT NULL,
+    id               uuid NOT NULL,
+    revision         bigint NOT NULL,
+    updated_at       timestamptz NOT NULL,
+    is_deleted       boolean NOT NULL,
+    -- A copy of campaignId, categoryId or weddingItemId, for cascades.
+    reference_id     uuid,
+    fields           json NOT NULL,
+    field_updated_at json NOT NULL,
+    PRIMARY KEY (user_id, entity, id)
+);
+CREATE UNIQUE INDEX records_revision_idx ON records (user_id, revision);
+CREATE INDEX records_reference_id_idx ON records (user_id, reference_id) WHERE reference_id IS NOT NULL;
+
+CREATE TABLE mutation_receipts (
+    user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    mutation_id text COLLATE "C" NOT NULL,
+    result      json NOT NULL,
+    created_at  timestamptz NOT NULL,
+    PRIMARY KEY (user_id, mutation_id)
+);
+
+-- +goose Down
+DROP TABLE mutation_receipts, records, sync_epoch, rate_counters, one_time_codes, sessions, users;

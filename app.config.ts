@@ -10,19 +10,19 @@ const INK_COLOR = '#252C3D';
 const WIDGET_DESCRIPTION = '오늘의 방문과 마감을 홈 화면에서 바로 확인해요';
 
 function readApiBaseUrl(): string {
-  const { API_BASE_URL, APP_VARIANT } = process.env;
-  const isDevelopment = APP_VARIANT === 'development';
-  if (!API_BASE_URL) {
+  const url = process.env.API_BASE_URL;
+  const isDevelopment = process.env.APP_VARIANT === 'development';
+  if (!url) {
     if (isDevelopment) return 'http://127.0.0.1:8080';
     throw new Error('API_BASE_URL is not set. Set it to the https URL of the server.');
   }
   const allowedProtocols = isDevelopment ? ['https:', 'http:'] : ['https:'];
-  if (!URL.canParse(API_BASE_URL) || !allowedProtocols.includes(new URL(API_BASE_URL).protocol)) {
+  if (!URL.canParse(url) || !allowedProtocols.includes(new URL(url).protocol)) {
     throw new Error(
-      `API_BASE_URL must be an https URL, got "${API_BASE_URL}". An http URL requires APP_VARIANT=development.`,
+      `API_BASE_URL must be an https URL, got "${url}". An http URL requires APP_VARIANT=development.`,
     );
   }
-  return API_BASE_URL.trim().replace(/\/+$/, '');
+  return url.trim().replace(/\/+$/, '');
 }
 
 const androidWidgetDefaults = {

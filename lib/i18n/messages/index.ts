@@ -15,4 +15,5 @@ export * from './social';
 export * from './sync';
 export * from './terms';
 export * from './wedding';
+export * from './weddingDefaults';
 export * from './widget';

@@ -9,7 +9,10 @@ export interface FakePushGateway extends PushGateway {
   isFailing: boolean;
   readonly scheduledReminders: Map<string, Reminder>;
   /** The calls that change something, oldest first. */
-  readonly calls: { method: 'requestPermission' | 'schedule' | 'cancel' | 'cancelAll'; id?: string }[];
+  readonly calls: {
+    method: 'requestPermission' | 'unregisterToken' | 'schedule' | 'cancel' | 'cancelAll';
+    id?: string;
+  }[];
   tapNotification(url: string): void;
 }
 
@@ -37,6 +40,7 @@ export function createFakePushGateway(): FakePushGateway {
       return gateway.permission;
     },
     registerToken: async () => gateway.pushToken,
+    unregisterToken: async () => void gateway.calls.push({ method: 'unregisterToken' }),
     async schedule(reminder) {
       recordCall('schedule', reminder.id);
       gateway.scheduledReminders.set(reminder.id, reminder);

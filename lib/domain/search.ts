@@ -1,4 +1,8 @@
-import type { Campaign } from './records';
+interface Searchable {
+  title: string;
+  brand?: string | null;
+  agency?: string | null;
+}
 
 const FIRST_SYLLABLE_CODE = 0xac00;
 const FIRST_INITIAL_CODE = 0x1100;
@@ -60,10 +64,10 @@ function splitQuery(query: string): string[] {
   return [...expandedQuery.normalize('NFKC').replace(/\s/g, '')];
 }
 
-const searchTextCache = new WeakMap<readonly Campaign[], string[]>();
+const searchTextCache = new WeakMap<readonly Searchable[], string[]>();
 
 /** Stored text never contains NUL. One `normalize` call over the joined text is faster than one per campaign. */
-function getSearchTexts(campaigns: readonly Campaign[]): string[] {
+function getSearchTexts(campaigns: readonly Searchable[]): string[] {
   const texts =
     searchTextCache.get(campaigns) ??
     campaigns
@@ -75,7 +79,7 @@ function getSearchTexts(campaigns: readonly Campaign[]): string[] {
   return texts;
 }
 
-function findMatches(campaigns: readonly Campaign[], patterns: string[]): Campaign[] {
+function findMatches<T extends Searchable>(campaigns: readonly T[], patterns: string[]): T[] {
   const expression = new RegExp(patterns.join(ANY_SPACES), 'i');
   const texts = getSearchTexts(campaigns);
   return campaigns.filter((_campaign, index) => expression.test(texts[index] ?? ''));
@@ -86,7 +90,7 @@ function findMatches(campaigns: readonly Campaign[], patterns: string[]): Campai
  * spaces and normalization form are ignored, and an initial consonant matches its syllables. If nothing
  * matches exactly, the last syllable is treated as still being composed.
  */
-export function searchCampaigns(campaigns: readonly Campaign[], query: string): readonly Campaign[] {
+export function searchCampaigns<T extends Searchable>(campaigns: readonly T[], query: string): readonly T[] {
   const characters = splitQuery(query);
   const lastCharacter = characters.at(-1);
   if (lastCharacter === undefined) return campaigns;

@@ -52,6 +52,8 @@ export function createPushGateway(channelName: string): PushGateway {
       }
     },
 
+    unregisterToken: () => Notifications.unregisterForNotificationsAsync(),
+
     async schedule({ id, fireAt, title, body, url }) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({

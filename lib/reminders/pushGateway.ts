@@ -22,6 +22,8 @@ export interface PushGateway {
   requestPermission(): Promise<NotificationPermission>;
   /** Resolves to null when the build has no push credentials. Local reminders do not need a token. */
   registerToken(): Promise<PushToken | null>;
+  /** Stops remote notifications on this device, whether or not the server can be told. */
+  unregisterToken(): Promise<void>;
   /** Replaces a pending reminder with the same id. */
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;

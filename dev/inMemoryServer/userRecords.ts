@@ -7,7 +7,13 @@ import { applyMutation } from '@/lib/domain/applyMutation';
 import type { Mutation } from '@/lib/domain/mutations';
 import { RecordDraft } from '@/lib/domain/recordDraft';
 import type { Edit, Entity, EntityRecord, RecordSet } from '@/lib/domain/records';
-import { EMPTY_RECORD_STATE, ENTITIES, getFields, type RecordState } from '@/lib/domain/recordState';
+import {
+  EMPTY_RECORD_STATE,
+  ENTITIES,
+  getFields,
+  getFieldTimestamps,
+  type RecordState,
+} from '@/lib/domain/recordState';
 import {
   formatFieldTimestamps,
   formatTimestamp,
@@ -122,7 +128,7 @@ export class UserRecords {
       updatedAt: formatTimestamp(record?.updatedAt ?? this.state.tombstones[entity].get(id) ?? 0),
       deleted: record === undefined,
       fields: record ? getFields(record) : {},
-      fieldUpdatedAt: formatFieldTimestamps(this.state.fieldTimestamps[entity].get(id)),
+      fieldUpdatedAt: formatFieldTimestamps(getFieldTimestamps(this.state, entity, id)),
     };
   }
 

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { AxiosError, type AxiosAdapter } from 'axios';
+import { randomUUID } from 'node:crypto';
 
 import { InMemoryServer } from '@/dev/inMemoryServer/server';
 import { openInMemoryDatabase } from '@/dev/standIns/database';
@@ -53,7 +52,7 @@ export async function createTestDependencies(options: TestDependencyOptions = {}
     clipboard,
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     links: {
-      openUrl: jest.fn(async (_url: string) => {}),
+      openUrl: jest.fn<Promise<void>, [string]>(async () => {}),
       openSystemSettings: jest.fn(async () => {}),
     },
     dateTimePicker: fakeDateTimePicker,

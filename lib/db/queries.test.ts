@@ -2,7 +2,7 @@ import { openInMemoryDatabase } from '@/dev/standIns/database';
 import { buildCampaign } from '@/dev/testing/recordBuilders';
 import type { LocalDatabase } from '@/lib/dependencies';
 import type { Campaign } from '@/lib/domain/records';
-import { EMPTY_RECORD_STATE, type RecordChange } from '@/lib/domain/recordState';
+import { EMPTY_RECORD_STATE, getFieldTimestamps, type RecordChange } from '@/lib/domain/recordState';
 
 import { clearDatabase, readCursor, readRecordState, writePullResult } from './queries';
 
@@ -25,7 +25,7 @@ beforeEach(async () => {
 test('a record and its field timestamps are read back unchanged', () => {
   const state = readRecordState(database);
   expect(state.records.campaign.get(campaign.id)).toEqual(campaign);
-  expect(state.fieldTimestamps.campaign.get(campaign.id)).toEqual({ title: 7 });
+  expect(getFieldTimestamps(state, 'campaign', campaign.id)).toEqual({ title: 7 });
 });
 
 test('a later pull replaces the record and the cursor', () => {

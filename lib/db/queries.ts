@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { LocalDatabase } from '@/lib/dependencies';
-import { RecordDraft } from '@/lib/domain/recordDraft';
-import { EMPTY_RECORD_STATE, type RecordChange, type RecordState } from '@/lib/domain/recordState';
+import type { Entity } from '@/lib/domain/records';
+import { createEmptyRecordState, type RecordChange, type RecordState } from '@/lib/domain/recordState';
 
 import { records, syncCursor, tombstones } from './schema';
 
@@ -21,11 +21,21 @@ export function readCursor(database: LocalDatabase): string | null {
   return database.select().from(syncCursor).get()?.cursor ?? null;
 }
 
+/** Reads raw rows, because Drizzle's mapping of each row would take longer than parsing the records. */
 export function readRecordState(database: LocalDatabase): RecordState {
-  const draft = new RecordDraft(EMPTY_RECORD_STATE);
-  for (const row of database.select().from(records).all()) draft.putChange(row);
-  for (const row of database.select().from(tombstones).all()) draft.putChange({ ...row, record: null });
-  return draft.toState();
+  const state = createEmptyRecordState();
+  const recordRows = database
+    .select({ entity: records.entity, record: records.record, fieldTimestamps: records.fieldTimestamps })
+    .from(records)
+    .values() as [Entity, string, string][];
+  for (const [entity, recordJson, fieldTimestampsJson] of recordRows) {
+    const record = JSON.parse(recordJson);
+    state.records[entity].set(record.id, record);
+    state.fieldTimestampsJson[entity].set(record.id, fieldTimestampsJson);
+  }
+  const tombstoneRows = database.select().from(tombstones).values() as [Entity, string, number][];
+  for (const [entity, id, deletedAt] of tombstoneRows) state.tombstones[entity].set(id, deletedAt);
+  return state;
 }
 
 function deleteAllRows(database: LocalDatabase): void {

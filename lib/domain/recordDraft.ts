@@ -1,5 +1,5 @@
 import type { Entity, EntityRecord } from './records';
-import type { FieldTimestamps, RecordChange, RecordState } from './recordState';
+import { getFieldTimestamps, type FieldTimestamps, type RecordChange, type RecordState } from './recordState';
 
 /** The field by which each entity references another record. */
 const REFERENCE_FIELDS = {
@@ -40,7 +40,7 @@ export class RecordDraft {
   }
 
   getFieldTimestamps(entity: Entity, id: string): FieldTimestamps {
-    return this.state.fieldTimestamps[entity].get(id) ?? {};
+    return getFieldTimestamps(this.state, entity, id);
   }
 
   isDeleted(entity: Entity, id: string): boolean {
@@ -58,7 +58,9 @@ export class RecordDraft {
   /** Leaves the record's field timestamps unchanged when `fieldTimestamps` is omitted. */
   putRecord<E extends Entity>(entity: E, record: EntityRecord<E>, fieldTimestamps?: FieldTimestamps): void {
     this.getWritableMap('records', entity).set(record.id, record);
-    if (fieldTimestamps) this.getWritableMap('fieldTimestamps', entity).set(record.id, fieldTimestamps);
+    if (fieldTimestamps) {
+      this.getWritableMap('fieldTimestampsJson', entity).set(record.id, JSON.stringify(fieldTimestamps));
+    }
     const index = this.referenceIndexes.get(entity);
     if (index) addToIndex(index, getReferencedId(entity, record), record.id);
   }
@@ -66,7 +68,7 @@ export class RecordDraft {
   putTombstone(entity: Entity, id: string, deletedAt: number): void {
     if (this.state.records[entity].has(id)) {
       this.getWritableMap('records', entity).delete(id);
-      this.getWritableMap('fieldTimestamps', entity).delete(id);
+      this.getWritableMap('fieldTimestampsJson', entity).delete(id);
     }
     this.getWritableMap('tombstones', entity).set(id, deletedAt);
   }

@@ -20,7 +20,8 @@ type MapByEntity<Value> = { readonly [E in Entity]: ReadonlyMap<string, Value> }
 /** Records with the metadata that merging needs. Immutable, like `RecordSet`. */
 export interface RecordState {
   readonly records: RecordSet;
-  readonly fieldTimestamps: MapByEntity<FieldTimestamps>;
+  /** Each record's `FieldTimestamps` as JSON. Few are ever read, so parsing them all would only slow the launch. */
+  readonly fieldTimestampsJson: MapByEntity<string>;
   /** The deletion time of each deleted record, in epoch milliseconds. */
   readonly tombstones: MapByEntity<number>;
 }
@@ -30,22 +31,23 @@ export type RecordChange =
   | { entity: Entity; id: string; record: EntityRecord<Entity>; fieldTimestamps: FieldTimestamps }
   | { entity: Entity; id: string; record: null; deletedAt: number };
 
-function createEmptyMaps(): MapByEntity<never> {
-  return {
-    campaign: new Map<string, never>(),
-    platformPost: new Map<string, never>(),
-    settlement: new Map<string, never>(),
-    weddingCategory: new Map<string, never>(),
-    weddingItem: new Map<string, never>(),
-    settings: new Map<string, never>(),
-  };
+interface MutableRecordState {
+  records: { [E in Entity]: Map<string, EntityRecord<E>> };
+  fieldTimestampsJson: Record<Entity, Map<string, string>>;
+  tombstones: Record<Entity, Map<string, number>>;
 }
 
-export const EMPTY_RECORD_STATE: RecordState = {
-  records: createEmptyMaps(),
-  fieldTimestamps: createEmptyMaps(),
-  tombstones: createEmptyMaps(),
-};
+export function createEmptyRecordState(): MutableRecordState {
+  const createMaps = () =>
+    Object.fromEntries(ENTITIES.map((entity) => [entity, new Map()])) as Record<Entity, Map<string, never>>;
+  return { records: createMaps(), fieldTimestampsJson: createMaps(), tombstones: createMaps() };
+}
+
+export const EMPTY_RECORD_STATE: RecordState = createEmptyRecordState();
+
+export function getFieldTimestamps(state: RecordState, entity: Entity, id: string): FieldTimestamps {
+  return JSON.parse(state.fieldTimestampsJson[entity].get(id) ?? '{}');
+}
 
 /** Returns a record's fields by name, for code that treats all entities alike. */
 export function getFields(record: EntityRecord<Entity>): Record<string, unknown> {

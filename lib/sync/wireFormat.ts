@@ -6,6 +6,7 @@ import {
   ENTITIES,
   ENTITIES_CHILDREN_FIRST,
   getFields,
+  getFieldTimestamps,
   type FieldTimestamps,
   type RecordChange,
   type RecordState,
@@ -18,11 +19,11 @@ export function formatTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
-export function formatFieldTimestamps(timestamps: FieldTimestamps = {}): Record<string, string> {
+export function formatFieldTimestamps(timestamps: FieldTimestamps): Record<string, string> {
   return Object.fromEntries(Object.entries(timestamps).map(([name, time]) => [name, formatTimestamp(time)]));
 }
 
-export function parseFieldTimestamps(instants: Record<string, string> = {}): FieldTimestamps {
+function parseFieldTimestamps(instants: Record<string, string>): FieldTimestamps {
   const timestamps: Record<string, number> = {};
   for (const name in instants) timestamps[name] = Date.parse(instants[name] ?? '');
   return timestamps;
@@ -49,7 +50,7 @@ export function listReuploadMutations(state: RecordState): WireMutation[] {
       operation: 'upsert',
       updatedAt: formatTimestamp(record.updatedAt),
       fields: getFields(record),
-      fieldUpdatedAt: formatFieldTimestamps(state.fieldTimestamps[entity].get(record.id)),
+      fieldUpdatedAt: formatFieldTimestamps(getFieldTimestamps(state, entity, record.id)),
       isReupload: true,
     })),
   );

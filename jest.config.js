@@ -31,7 +31,7 @@ function createPlatformProject(platform) {
 
 /** `*.test.ts` files run once in Node; `*.test.tsx` files run on the iOS and the Android preset. */
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 30_000,
   projects: [
     {
       ...shared,

@@ -68,3 +68,10 @@ export const PALETTES = {
     },
   },
 } as const satisfies Record<ColorScheme, Palette>;
+
+export type ContentColor = 'text' | 'mutedText' | 'primary' | 'onPrimary' | Tone;
+
+export function getContentColor(palette: Palette, color: ContentColor): string {
+  const isTone = (name: string): name is Tone => name in palette.tones;
+  return isTone(color) ? palette.tones[color].foreground : palette[color];
+}

@@ -1,0 +1,58 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { Text } from '@/components/ui/Text';
+import { SnackbarContext, SnackbarVisibilityContext, type ShowSnackbar } from '@/hooks/useSnackbar';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+import { TYPOGRAPHY } from '@/lib/theme/typography';
+
+const MESSAGE_DURATION_MS = 3500;
+const ACTION_DURATION_MS = 6000;
+/** Clears the tab bar and a pinned footer. */
+const BOTTOM_OFFSET = 76;
+
+interface SnackbarState {
+  id: number;
+  message: string;
+  action: Parameters<ShowSnackbar>[1];
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
+  const showSnackbar = useCallback<ShowSnackbar>(
+    (message, action) => setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
+    [],
+  );
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      <SnackbarVisibilityContext value={snackbar !== null}>{children}</SnackbarVisibilityContext>
+      {snackbar && (
+        <Snackbar
+          key={snackbar.id}
+          visible
+          duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+          onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
+          action={
+            snackbar.action && {
+              ...snackbar.action,
+              labelStyle: TYPOGRAPHY.strong,
+              contentStyle: styles.action,
+            }
+          }
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
+        >
+          <Text color="onPrimary">{snackbar.message}</Text>
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET },
+  snackbar: { borderRadius: 16, marginHorizontal: SPACING.lg },
+  action: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { useTranslator } from '@/hooks/useTranslator';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+
+import { Card, RowsCard } from './Card';
+
+function Bar({ width, height }: { width: DimensionValue; height: number }): ReactElement {
+  return <View style={{ width, height, borderRadius: RADIUS.pill, backgroundColor: usePalette().pressed }} />;
+}
+
+/** A summary card and a list, shown only while there is no local data. */
+export function Skeleton(): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
+      <Card>
+        <Bar width="35%" height={14} />
+        <Bar width="70%" height={26} />
+        <Bar width="100%" height={44} />
+      </Card>
+      <RowsCard>
+        {(['70%', '55%', '80%', '60%'] as const).map((width) => (
+          <View key={width} style={styles.row}>
+            <Bar width={40} height={40} />
+            <View style={styles.lines}>
+              <Bar width={width} height={14} />
+              <Bar width="40%" height={12} />
+            </View>
+          </View>
+        ))}
+      </RowsCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  lines: { flex: 1, gap: SPACING.sm },
+});

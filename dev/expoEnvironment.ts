@@ -1,0 +1,2 @@
+/** Keeps the Expo CLI from contacting its hosted services or opening a browser. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };

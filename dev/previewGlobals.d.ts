@@ -1,0 +1,14 @@
+import type { router } from 'expo-router';
+
+import type { Services } from '@/lib/store/services';
+
+import type { StandIns } from './standIns/createStandIns';
+
+declare global {
+  interface Window {
+    /** Set by a test before the page loads. */
+    duedamApiBaseUrl?: string;
+    /** Available once the preview has started, for tests and the browser console. */
+    duedam: { services: Services; standIns: StandIns; router: typeof router };
+  }
+}

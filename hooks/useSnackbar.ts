@@ -1,0 +1,12 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export type ShowSnackbar = (message: string, action?: { label: string; onPress(): void }) => void;
+
+export const SnackbarContext = createContext<ShowSnackbar | null>(null);
+export const SnackbarVisibilityContext = createContext(false);
+
+export function useSnackbar(): ShowSnackbar {
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}

@@ -48,6 +48,11 @@ func (c *Client) WithBaseURL(baseURL string) *Client {
 	return &Client{BaseURL: baseURL, Token: c.Token, User: c.User, Header: c.Header.Clone(), t: c.t}
 }
 
+// WithTest returns a client with the same session that reports failures to the subtest t.
+func (c *Client) WithTest(t testing.TB) *Client {
+	return &Client{BaseURL: c.BaseURL, Token: c.Token, User: c.User, Header: c.Header.Clone(), t: t}
+}
+
 // Send sends body as JSON. A nil body is omitted and a []byte is sent unchanged.
 func (c *Client) Send(method, path string, body any) Response {
 	c.t.Helper()

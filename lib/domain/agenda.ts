@@ -12,6 +12,7 @@ export interface AgendaDay {
 
 /** What Home lists. Payments are left out: Home shows them as one total. */
 export interface Agenda {
+  /** The most recently missed first. */
   overdueEvents: ScheduleEvent[];
   /** One entry per day from today, also for days without events. */
   days: AgendaDay[];
@@ -20,7 +21,7 @@ export interface Agenda {
   /** Excludes campaigns whose window end is already listed as an event. Soonest window end first. */
   campaignsNeedingBooking: Campaign[];
   campaignsNeedingDate: Campaign[];
-  /** The first event after the last of `days`. */
+  /** The first event after the last of `days`, other than the end of a visit window. */
   nextLaterEvent: ScheduleEvent | null;
 }
 
@@ -49,8 +50,8 @@ export function getAgenda(records: RecordSet, today: DateString): Agenda {
 
   for (const event of listOpenEvents(records)) {
     if (event.date > lastDate) {
-      agenda.nextLaterEvent ??= event;
       if (event.type === 'visitWindowEnd') agenda.campaignsNeedingBooking.push(event.campaign);
+      else agenda.nextLaterEvent ??= event;
     } else if (event.date >= today) {
       agenda.days.find((day) => day.date === event.date)?.events.push(event);
     } else if (isEventOverdue(event, today)) {
@@ -59,6 +60,7 @@ export function getAgenda(records: RecordSet, today: DateString): Agenda {
       agenda.unconfirmedVisits.push(event);
     }
   }
+  agenda.overdueEvents.reverse();
 
   records.campaign.forEach((campaign) => {
     if (campaign.status === 'settled' || campaign.status === 'published') return;

@@ -1,5 +1,6 @@
 import type { PlannedReminder } from '@/lib/domain/reminders';
-import { getPlatformLabel, joinDetails } from '@/lib/i18n/labels';
+import { formatEventPlatforms } from '@/lib/i18n/eventLabels';
+import { joinDetails } from '@/lib/i18n/labels';
 import type { Translator } from '@/lib/i18n/translator';
 
 import type { Reminder } from './pushGateway';
@@ -10,13 +11,11 @@ export function createReminder({ id, fireAt, event }: PlannedReminder, translato
   const date =
     event.time === null ? formatDate(event.date) : `${formatDate(event.date)} ${formatTime(event.time)}`;
   const isPosting = event.type === 'deadline' || event.type === 'publication';
-  const platforms =
-    isPosting && event.platforms.map((platform) => getPlatformLabel(t, event.campaign, platform)).join(', ');
   return {
     id,
     fireAt,
     title: event.title,
-    body: joinDetails(t(`reminderBody.${event.type}`, { date }), platforms),
+    body: joinDetails(t(`reminderBody.${event.type}`, { date }), isPosting && formatEventPlatforms(t, event)),
     url: `duedam://campaign/${event.campaign.id}`,
   };
 }

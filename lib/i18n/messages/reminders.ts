@@ -30,7 +30,7 @@ export const reminders = defineMessages({
     later: '나중에',
     notEnabled: '알림을 켜면 방문과 마감 전에 미리 알려 드려요.',
     denied: '알림이 꺼져 있어서 방문과 마감을 알려 드릴 수 없어요. 휴대폰 설정에서 듀담 알림을 켜 주세요.',
-    openSystemSettings: '휴대폰 설정 열기',
+    openSystemSettings: '설정 열기',
   },
   en: {
     title: 'Reminders',
@@ -45,6 +45,6 @@ export const reminders = defineMessages({
     notEnabled: 'Turn on notifications to be reminded before visits and deadlines.',
     denied:
       'Notifications are off, so Duedam can’t remind you of visits and deadlines. Allow them in your phone’s settings.',
-    openSystemSettings: 'Open phone settings',
+    openSystemSettings: 'Open settings',
   },
 });

@@ -1,0 +1,97 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwipeRow, type SwipeAction } from '@/components/ui/SwipeRow';
+import { useCampaignRowActions } from '@/hooks/useCampaignRowActions';
+import { useRecords } from '@/hooks/useRecords';
+import { useSaveEdits } from '@/hooks/useSaveEdits';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import { getCampaignAlert, type CampaignAlert } from '@/lib/domain/campaignAlert';
+import { planCancellation } from '@/lib/domain/campaignSteps';
+import type { DateString } from '@/lib/domain/dates';
+import type { Campaign, CampaignKind } from '@/lib/domain/records';
+import { formatVisitWindow } from '@/lib/i18n/eventLabels';
+import { formatDDay } from '@/lib/i18n/formatters';
+import { getPlatformListLabel, joinDetails } from '@/lib/i18n/labels';
+import type { Translate } from '@/lib/i18n/translator';
+import { getEventTone } from '@/lib/theme/eventAppearance';
+import { SPACING } from '@/lib/theme/metrics';
+import type { Tone } from '@/lib/theme/palette';
+
+import { CampaignProgress } from './CampaignProgress';
+
+const KIND_ICONS: Record<CampaignKind, IconName> = {
+  trial: 'package-variant-closed',
+  product: 'gift-outline',
+  visit: 'storefront-outline',
+  article: 'newspaper-variant-outline',
+};
+
+function getAlertBadge(t: Translate, alert: CampaignAlert, today: DateString): { label: string; tone: Tone } {
+  switch (alert.type) {
+    case 'event':
+      return {
+        label: `${t(`eventType.${alert.eventType}`)} ${formatDDay(alert.date, today)}`,
+        tone: getEventTone(alert.eventType, alert.isOverdue),
+      };
+    case 'needsBooking':
+      return { label: t('agenda.needsBooking'), tone: 'visit' };
+    case 'needsDate':
+      return { label: t('agenda.needsDate'), tone: 'neutral' };
+    case 'awaitingPayment':
+      return { label: t('campaignList.awaitingPayment'), tone: 'payment' };
+    case 'latePayment':
+      return { label: t('campaignList.latePayment'), tone: 'danger' };
+  }
+}
+
+export const CampaignCard = memo(function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const today = useToday();
+  const saveEdits = useSaveEdits();
+  const actions = useCampaignRowActions()(campaign.id);
+  const alert = useRecords(useShallow((records) => getCampaignAlert(records, campaign, today)));
+  const badge = alert && getAlertBadge(t, alert, today);
+
+  const detail =
+    alert?.type === 'needsBooking'
+      ? formatVisitWindow(translator, campaign)
+      : joinDetails(campaign.brand ?? t(`kind.${campaign.kind}`), getPlatformListLabel(t, campaign));
+  const notSelectedAction: SwipeAction = {
+    label: t('campaignList.notSelected'),
+    icon: 'close',
+    tone: 'danger',
+    onTrigger: () =>
+      saveEdits(planCancellation(campaign), { message: t('campaignList.markedNotSelected'), canUndo: true }),
+  };
+
+  return (
+    <Card hasPadding={false} testID="campaign-card" style={styles.card}>
+      {/* The key stops a recycled cell from showing another campaign's swipe position. */}
+      <SwipeRow
+        key={campaign.status === 'applied' ? campaign.id : undefined}
+        action={campaign.status === 'applied' ? notSelectedAction : null}
+      >
+        <ListRow
+          {...actions}
+          title={campaign.title}
+          titleColor={campaign.status === 'cancelled' ? 'mutedText' : 'text'}
+          detail={detail ?? undefined}
+          icon={KIND_ICONS[campaign.kind]}
+          tone={badge?.tone}
+          trailing={badge && <Badge {...badge} />}
+        />
+        <CampaignProgress campaign={campaign} />
+      </SwipeRow>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { marginBottom: SPACING.md } });

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { usePalette } from '@/hooks/usePalette';
+import { useTranslator } from '@/hooks/useTranslator';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/lib/theme/typography';
+
+export function SearchField({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange(query: string): void;
+}): ReactElement {
+  const { t } = useTranslator();
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.field,
+        { backgroundColor: palette.surface, borderColor: isFocused ? palette.primary : palette.outline },
+      ]}
+    >
+      <Icon name="magnify" color="mutedText" />
+      <TextInput
+        role="searchbox"
+        aria-label={t('campaignList.search')}
+        placeholder={t('campaignList.searchPlaceholder')}
+        placeholderTextColor={palette.mutedText}
+        value={query}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.input, { color: palette.text }]}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="mutedText"
+          label={t('campaignList.clearSearch')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: 14,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+
+import { RowsCard } from '@/components/ui/Card';
+import { OptionSheet } from '@/components/ui/layout/OptionSheet';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/SectionHeading';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useSaveEdits } from '@/hooks/useSaveEdits';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { useSettings } from '@/hooks/useSettings';
+import { useTranslator } from '@/hooks/useTranslator';
+import { REMINDER_LEAD_HOURS, type ReminderLeadHours } from '@/lib/domain/records';
+import type { Translate } from '@/lib/i18n/translator';
+
+function formatLeadTime(t: Translate, hours: ReminderLeadHours): string {
+  return hours < 24
+    ? t('reminders.leadHours', { count: hours })
+    : t('reminders.leadDays', { count: hours / 24 });
+}
+
+function PermissionNotice(): ReactElement | null {
+  const { t } = useTranslator();
+  const { links } = useServices().dependencies;
+  const { permission, requestPermission } = useNotificationPermission();
+  if (permission === 'denied') {
+    const action = { label: t('reminders.openSystemSettings'), onPress: () => links.openSystemSettings() };
+    return (
+      <Notice severity="warning" icon="bell-off-outline" message={t('reminders.denied')} action={action} />
+    );
+  }
+  if (permission === 'undetermined') {
+    const action = { label: t('reminders.enable'), onPress: requestPermission };
+    return <Notice severity="info" icon="bell-outline" message={t('reminders.notEnabled')} action={action} />;
+  }
+  return null;
+}
+
+export function ReminderSettings(): ReactElement {
+  const { t } = useTranslator();
+  const { reminderLeadHours } = useSettings();
+  const userId = useSession((session) => session.user?.id);
+  const saveEdits = useSaveEdits();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function saveLeadTime(hours: ReminderLeadHours): void {
+    if (userId === undefined) return;
+    void saveEdits([
+      { entity: 'settings', id: userId, operation: 'upsert', fields: { reminderLeadHours: hours } },
+    ]);
+  }
+
+  return (
+    <Section title={t('reminders.title')}>
+      <PermissionNotice />
+      <RowsCard>
+        <ValueRow
+          label={t('reminders.leadTime')}
+          value={formatLeadTime(t, reminderLeadHours)}
+          hasChevron
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowsCard>
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('reminders.leadTime')}
+          message={t('reminders.explanation')}
+          options={REMINDER_LEAD_HOURS.map((hours) => ({ value: hours, label: formatLeadTime(t, hours) }))}
+          value={reminderLeadHours}
+          onChange={saveLeadTime}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

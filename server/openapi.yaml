@@ -321,6 +321,31 @@ paths:
         '204': { description: The record is deleted. }
         default: { $ref: '#/components/responses/Error' }
 
+  /ai/analyse:
+    post:
+      operationId: analyseText
+      tags: [analysis]
+      description: |
+        Reads a draft campaign from the text, which is neither stored nor logged. Unreadable model output gives an
+        empty draft. Fails with `daily_limit` (429) after 30 analyses in a Seoul day, `model_unavailable` (502) or
+        `model_timeout` (504); failures and unreadable output are not counted.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [text]
+              properties:
+                text: { type: string, minLength: 10, maxLength: 8000 }
+      responses:
+        '200':
+          description: The draft and the passages that it came from.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Analysis' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -718,3 +743,85 @@ components:
         reminderLeadHours: { type: integer, enum: [1, 3, 24, 48, 72] }
         language: { type: string, enum: [ko, en, null], nullable: true }
         weddingDate: { $ref: '#/components/schemas/OptionalDate' }
+
+    Analysis:
+      type: object
+      x-go-type: analysis.Result
+      x-go-type-import: { path: duedam/server/internal/analysis }
+      required: [draft, sourceSpans, extractorType]
+      properties:
+        draft: { $ref: '#/components/schemas/CampaignDraft' }
+        sourceSpans: { type: array, items: { $ref: '#/components/schemas/SourceSpan' } }
+        extractorType: { type: string, enum: [model, rules] }
+
+    CampaignDraft:
+      type: object
+      x-go-type: analysis.Draft
+      description: A null field was not found in the text.
+      additionalProperties: false
+      required:
+        - title
+        - brand
+        - kind
+        - platforms
+        - isSelected
+        - visitAt
+        - visitAllDay
+        - visitWindowStart
+        - visitWindowEnd
+        - deadline
+        - deadlineOffsetDays
+        - publishDate
+        - expectedPaymentDate
+        - fee
+        - manuscriptFee
+        - goodsValue
+        - keywords
+        - contactPhone
+        - guideUrl
+      properties:
+        title: { type: string, maxLength: 100, nullable: true }
+        brand: { type: string, maxLength: 100, nullable: true }
+        kind: { type: string, enum: [trial, product, visit, article, null], nullable: true }
+        platforms: { type: array, items: { $ref: '#/components/schemas/Platform' } }
+        isSelected: { type: boolean, description: The text is a selection notice or a confirmed deal. }
+        visitAt: { type: string, format: date-time, nullable: true }
+        visitAllDay: { type: boolean }
+        visitWindowStart: { type: string, format: date, nullable: true }
+        visitWindowEnd: { type: string, format: date, nullable: true }
+        deadline: { type: string, format: date, nullable: true }
+        deadlineOffsetDays: { type: integer, minimum: 0, maximum: 365, nullable: true }
+        publishDate: { type: string, format: date, nullable: true }
+        expectedPaymentDate: { type: string, format: date, nullable: true }
+        fee: { $ref: '#/components/schemas/OptionalAmount' }
+        manuscriptFee: { $ref: '#/components/schemas/OptionalAmount' }
+        goodsValue: { $ref: '#/components/schemas/OptionalAmount' }
+        keywords: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
+        contactPhone: { type: string, maxLength: 30, nullable: true }
+        guideUrl: { type: string, maxLength: 2000, nullable: true }
+
+    SourceSpan:
+      type: object
+      x-go-type: analysis.SourceSpan
+      description: The passage that a field came from. `start` and `end` count code points; `end` is exclusive.
+      required: [field, text, start, end]
+      properties:
+        field:
+          type: string
+          enum:
+            - title
+            - brand
+            - visitAt
+            - visitWindow
+            - deadline
+            - publishDate
+            - expectedPaymentDate
+            - fee
+            - manuscriptFee
+            - goodsValue
+            - keywords
+            - contactPhone
+            - guideUrl
+        text: { type: string }
+        start: { type: integer }
+        end: { type: integer }

@@ -17,6 +17,7 @@ import (
 
 	"gorm.io/gorm"
 
+	analysisservice "duedam/server/internal/analysis/service"
 	"duedam/server/internal/application"
 	"duedam/server/internal/config"
 	"duedam/server/internal/database"
@@ -56,10 +57,15 @@ func newApplication(ctx context.Context, settings config.Config, logger *slog.Lo
 	if err := settings.ValidateForProduction(); err != nil {
 		return nil, err
 	}
+	extractor, err := analysisservice.NewExtractor(settings)
+	if err != nil {
+		return nil, err
+	}
 	return application.New(ctx, settings, application.Dependencies{
 		Logger:     logger,
 		Now:        time.Now,
 		MailSender: mail.NewSMTPSender(settings, nil),
+		Extractor:  extractor,
 	})
 }
 

@@ -14,7 +14,9 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 
+	"duedam/server/dev/scriptedmodel"
 	"duedam/server/dev/standins"
+	analysisservice "duedam/server/internal/analysis/service"
 	"duedam/server/internal/application"
 	"duedam/server/internal/config"
 )
@@ -34,6 +36,7 @@ type Options struct {
 type Server struct {
 	*application.Application
 	Outbox *standins.Outbox
+	Model  *scriptedmodel.Endpoint
 
 	now func() time.Time
 	// stopFunctions stop the in-process stand-ins.
@@ -62,10 +65,18 @@ func (s *Server) wireApplication(ctx context.Context, options Options) (err erro
 		settings.RedisURL = "redis://" + redisServer.Addr()
 	}
 
+	extractor, err := analysisservice.NewExtractor(settings)
+	if err != nil {
+		return err
+	}
+	s.Model = scriptedmodel.Start()
+	s.stopFunctions = append(s.stopFunctions, s.Model.Close)
+
 	dependencies := application.Dependencies{
 		Logger:     options.Logger,
 		Now:        options.Now,
 		MailSender: s.Outbox,
+		Extractor:  scriptedmodel.Extractor{Endpoint: s.Model, Default: extractor},
 		Middleware: []gin.HandlerFunc{allowPreviewOrigin()},
 	}
 	if options.ConfigureDependencies != nil {

@@ -16,6 +16,7 @@ import (
 func (s *Server) registerDevRoutes() {
 	s.Router.GET("/dev/outbox", func(c *gin.Context) { c.JSON(http.StatusOK, s.Outbox.GetContents()) })
 	s.Router.POST("/dev/sessions", s.handleCreateSession)
+	s.Router.PUT("/dev/model-replies/:userId", s.handleSetModelReply)
 }
 
 func (s *Server) handleCreateSession(c *gin.Context) {

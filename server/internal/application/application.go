@@ -13,6 +13,8 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"duedam/server/internal/analysis"
+	analysisservice "duedam/server/internal/analysis/service"
 	"duedam/server/internal/auth"
 	"duedam/server/internal/config"
 	"duedam/server/internal/database"
@@ -30,6 +32,7 @@ type Dependencies struct {
 	Logger     *slog.Logger
 	Now        func() time.Time
 	MailSender mail.Sender
+	Extractor  analysis.CampaignExtractor
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
 }
@@ -52,13 +55,15 @@ type Application struct {
 
 // The aliases give each embedded handler a distinct field name.
 type (
-	authHandler    = auth.Handler
-	healthHandler  = health.Handler
-	recordsHandler = records.Handler
+	analysisHandler = analysisservice.Handler
+	authHandler     = auth.Handler
+	healthHandler   = health.Handler
+	recordsHandler  = records.Handler
 )
 
 // handlers implements api.StrictServerInterface with one handler per feature.
 type handlers struct {
+	*analysisHandler
 	*authHandler
 	*healthHandler
 	*recordsHandler
@@ -100,9 +105,10 @@ func (a *Application) wireFeatures(dependencies Dependencies) (err error) {
 	liveHandler := &live.Handler{Hub: a.hub, Authenticator: a.Sessions, Cursors: a.Records}
 	a.Router, err = httpapi.NewRouter(httpapi.Options{
 		Handlers: handlers{
-			authHandler:    &auth.Handler{Users: a.Users, Sessions: a.Sessions, Codes: a.codes, MailSender: dependencies.MailSender},
-			healthHandler:  &health.Handler{DB: a.DB},
-			recordsHandler: &records.Handler{Service: a.Records},
+			analysisHandler: &analysisservice.Handler{DB: a.DB, Extractor: dependencies.Extractor, Now: now},
+			authHandler:     &auth.Handler{Users: a.Users, Sessions: a.Sessions, Codes: a.codes, MailSender: dependencies.MailSender},
+			healthHandler:   &health.Handler{DB: a.DB},
+			recordsHandler:  &records.Handler{Service: a.Records},
 		},
 		LiveSocket:     liveHandler.OpenLiveSocket,
 		Authenticator:  a.Sessions,

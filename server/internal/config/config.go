@@ -26,6 +26,10 @@ type Config struct {
 	SMTPUsername string `mapstructure:"SMTP_USERNAME"`
 	SMTPPassword string `mapstructure:"SMTP_PASSWORD"`
 	MailFrom     string `mapstructure:"MAIL_FROM"`
+
+	ModelBaseURL string `mapstructure:"MODEL_BASE_URL"`
+	ModelAPIKey  string `mapstructure:"MODEL_API_KEY"`
+	ModelName    string `mapstructure:"MODEL_NAME"`
 }
 
 // NewDefault returns the values used for variables that are not set.

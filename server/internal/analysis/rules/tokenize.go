@@ -1,0 +1,244 @@
+package rules
+
+import (
+	"strings"
+	"time"
+	"unicode/utf8"
+)
+
+// position locates a token. word and clause count from the start of the text, so their differences are distances.
+type position struct {
+	span
+	firstWord, lastWord int
+	clause              int
+}
+
+// term is an occurrence of a vocabulary phrase.
+type term struct {
+	position
+	sentence *sentence
+	cues     cue
+	// isTopic marks a label that introduces the value after it: "마감:" or "후기는".
+	isTopic bool
+	// isPrecondition marks an event that another one follows: "방문 후", "after delivery".
+	isPrecondition bool
+	isNegated      bool
+	// isUsed is set once a value has taken the term as its label.
+	isUsed bool
+}
+
+// value is what all dates, times, durations and amounts have in common.
+type value struct {
+	position
+	sentence *sentence
+	// isReplaced marks the old half of a correction, and isReplacement the new half.
+	isReplaced, isReplacement bool
+}
+
+type dateToken struct {
+	value
+	datePhrase
+	// firstDate and lastDate are set by resolveDates; they are zero for an impossible date.
+	firstDate, lastDate time.Time
+	// isTopic marks a date that the sentence is about, as in "목요일은 마감이에요".
+	isTopic bool
+	// label is set by assignDateRoles.
+	label dateLabel
+}
+
+type timeToken struct {
+	value
+	clockTime
+}
+
+type durationToken struct {
+	value
+	dayCount int
+}
+
+type amountToken struct {
+	value
+	writtenAmount
+}
+
+type sentence struct {
+	span
+	previous, next *sentence
+	lineStart      int
+	isQuoted       bool
+	wordCount      int
+	// cues is the union of the cues of terms.
+	cues       cue
+	terms      []*term
+	dates      []*dateToken
+	times      []*timeToken
+	durations  []*durationToken
+	extensions []*durationToken
+	amounts    []*amountToken
+	urls       []span
+	phones     []span
+	hashtags   []span
+}
+
+// maxSentenceLength ends a sentence that has no punctuation. It bounds the search for each label,
+// which keeps the running time linear in the length of the text.
+const maxSentenceLength = 500
+
+type tokenizer struct {
+	cursor
+	quotedLines  map[int]bool
+	sentences    []*sentence
+	current      *sentence
+	lineStart    int
+	word, clause int
+}
+
+func tokenize(page layout) []*sentence {
+	t := &tokenizer{cursor: cursor{text: page.text}, quotedLines: page.quotedLines}
+	t.startSentence()
+	for t.index < len(t.text) {
+		if !t.readLink() && !t.readValue() && !t.readTerm() {
+			t.readCharacter()
+		}
+		if t.index-t.current.start > maxSentenceLength {
+			t.endSentence()
+		}
+	}
+	t.endSentence()
+	return t.sentences
+}
+
+func (t *tokenizer) startSentence() {
+	t.clause++
+	t.current = &sentence{span: span{start: t.index}, lineStart: t.lineStart, isQuoted: t.quotedLines[t.lineStart]}
+}
+
+func (t *tokenizer) endSentence() {
+	finished := t.current
+	finished.end = t.index
+	t.startSentence()
+	content := strings.Trim(t.text[finished.start:finished.end], " \n.!?~-=:;)^")
+	if content == "" {
+		return
+	}
+	finished.wordCount = strings.Count(content, " ") + 1
+	if len(t.sentences) > 0 {
+		finished.previous = t.sentences[len(t.sentences)-1]
+		finished.previous.next = finished
+	}
+	t.sentences = append(t.sentences, finished)
+}
+
+// takePosition returns the position of the token from start to the cursor and counts its words.
+func (t *tokenizer) takePosition(start int) position {
+	firstWord := t.word
+	t.word += strings.Count(t.text[start:t.index], " ")
+	return position{span: span{start, t.index}, firstWord: firstWord, lastWord: t.word, clause: t.clause}
+}
+
+func (t *tokenizer) readLink() bool {
+	start := t.index
+	switch {
+	case readURL(&t.cursor):
+		t.current.urls = append(t.current.urls, span{start, t.index})
+	case readPhoneNumber(&t.cursor):
+		t.current.phones = append(t.current.phones, span{start, t.index})
+	case readHashtag(&t.cursor):
+		t.current.hashtags = append(t.current.hashtags, span{start + len("#"), t.index})
+	default:
+		return skipCode(&t.cursor)
+	}
+	return true
+}
+
+func (t *tokenizer) readValue() bool {
+	start, s := t.index, t.current
+	if !isDigit(t.peekRune()) {
+		if _, _, isFound := valueStarts.match(t.text, start); !isFound {
+			return false
+		}
+	}
+	takeValue := func() value { return value{position: t.takePosition(start), sentence: s} }
+
+	if dayCount, isRead := attempt(&t.cursor, readDuration); isRead {
+		s.durations = append(s.durations, &durationToken{value: takeValue(), dayCount: dayCount})
+	} else if dayCount, isRead := attempt(&t.cursor, readExtension); isRead {
+		s.extensions = append(s.extensions, &durationToken{value: takeValue(), dayCount: dayCount})
+	} else if phrase, isRead := attempt(&t.cursor, readDatePhrase); isRead {
+		s.dates = append(s.dates, &dateToken{value: takeValue(), datePhrase: phrase, isTopic: !phrase.hasTime && phrase.bound == onDate && t.isBefore("은 ", "는 ")})
+	} else if clock, isRead := attempt(&t.cursor, readTime); isRead {
+		s.times = append(s.times, &timeToken{value: takeValue(), clockTime: clock})
+	} else if amount, isRead := attempt(&t.cursor, readAmount); isRead {
+		s.amounts = append(s.amounts, &amountToken{value: takeValue(), writtenAmount: amount})
+	}
+	return t.index > start
+}
+
+func (t *tokenizer) readTerm() bool {
+	start := t.index
+	cues, end, isFound := vocabulary.match(t.text, start)
+	if !isFound {
+		return false
+	}
+	t.index = end
+	if cues.has(cueConjunction) {
+		t.clause++
+	}
+	t.current.terms = append(t.current.terms, &term{position: t.takePosition(start), sentence: t.current, cues: cues})
+	t.current.cues |= cues
+	return true
+}
+
+var (
+	sentenceEndings = []string{"니다", "세요", "어요", "아요", "에요", "예요", "해요", "게요", "까요", "나요", "네요", "려요", "돼요", "구요", "고요", "셔요", "임다"}
+	clauseEndings   = []string{"고", "이구", "하구", "되구", "시구", "없어", "이라", "며", "는데", "인데", "은데", "으니", "이니", "오니", "니까", "으면", "시면", "되면", "지만", "셔서", "어서", "아서", "라서", "해서", "져서"}
+	// nounsEndingLikeClauses end in 고 without being verbs.
+	nounsEndingLikeClauses = []string{"원고", "광고", "참고", "출고", "입고", "재고", "공고", "최고", "초고", "말고"}
+)
+
+// readCharacter consumes text that is no token, and tracks the word, clause and sentence boundaries in it.
+func (t *tokenizer) readCharacter() {
+	before := t.cursor
+	character, size := utf8.DecodeRuneInString(t.text[t.index:])
+	t.index += size
+
+	switch character {
+	case '\n':
+		t.lineStart = t.index
+		t.endSentence()
+	case '!', '?':
+		t.endSentence()
+	case '.':
+		if next := t.peekRune(); !isDigit(next) && !isLatin(next) && !before.isAfter("approx", "incl", "no", "vs") {
+			t.endSentence()
+		}
+	case ',', ';', '/', '|', '(', ')', '+', '→', '※':
+		t.clause++
+	case ' ':
+		t.readSpace(before)
+	default:
+		t.skipRestOfWord(character)
+	}
+}
+
+func (t *tokenizer) readSpace(before cursor) {
+	previous := getRuneBefore(t.text, before.index)
+	// A colon, dash or tilde between a label and its value is not a word.
+	if previous != ' ' && !t.isBefore(": ", "- ", "~ ") {
+		t.word++
+	}
+	switch {
+	case !isHangul(previous):
+	case before.isAfter(sentenceEndings...):
+		t.endSentence()
+	case before.isAfter(clauseEndings...) && !before.isAfter(nounsEndingLikeClauses...):
+		t.clause++
+	}
+}
+
+// skipRestOfWord keeps a token from starting inside a Latin word or a number.
+func (t *tokenizer) skipRestOfWord(first rune) {
+	for isLatin(first) && isLatin(t.peekRune()) || isDigit(first) && isDigit(t.peekRune()) {
+		t.index++
+	}
+}

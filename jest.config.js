@@ -18,6 +18,8 @@ const transformedPackages = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${transformedPackages.join('|')})`];
 
+const nodeProject = { ...shared, testEnvironment: 'node', transformIgnorePatterns };
+
 function createPlatformProject(platform) {
   return {
     ...shared,
@@ -29,16 +31,20 @@ function createPlatformProject(platform) {
   };
 }
 
-/** `*.test.ts` files run once in Node; `*.test.tsx` files run on the iOS and the Android preset. */
+/**
+ * `*.test.ts` files run once in Node, and `*.server.test.ts` files with the Go dev server started for them.
+ * `*.test.tsx` files run on the iOS and the Android preset.
+ */
 module.exports = {
   testTimeout: 30_000,
   projects: [
+    { ...nodeProject, displayName: 'logic', testMatch: ['**/*.test.ts', '!**/*.server.test.ts'] },
     {
-      ...shared,
-      displayName: 'logic',
-      testEnvironment: 'node',
-      testMatch: ['**/*.test.ts'],
-      transformIgnorePatterns,
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['**/*.server.test.ts'],
+      globalSetup: '<rootDir>/dev/testing/setUpServerProject.ts',
+      globalTeardown: '<rootDir>/dev/testing/tearDownServerProject.ts',
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

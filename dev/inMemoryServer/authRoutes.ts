@@ -37,8 +37,9 @@ export class OneTimeCodes {
 
   consumeCode(subject: string, code: string): void {
     const entry = this.codesBySubject.get(subject)?.at(-1);
-    if (!entry || entry.isUsed) throw new HttpError(400, 'invalid_code');
-    if (this.getTime() - entry.issuedAt >= CODE_LIFETIME_MS) throw new HttpError(400, 'expired_code');
+
+    if (!entry || entry.isUsed || this.getTime() - entry.issuedAt >= CODE_LIFETIME_MS)
+      throw new HttpError(400, 'expired_code');
     if (entry.attemptCount >= MAX_ATTEMPT_COUNT) throw new HttpError(429, 'too_many_attempts');
     entry.attemptCount += 1;
     if (entry.code !== code) throw new HttpError(400, 'invalid_code');

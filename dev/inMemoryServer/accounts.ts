@@ -70,9 +70,6 @@ export class Accounts {
     const user = {
       id,
       email,
-      phone: null,
-      summaryOptIn: false,
-      summaryConsentAt: null,
       timezone: 'Asia/Seoul',
       createdAt,
     };

@@ -12,10 +12,11 @@ import { useSession } from '@/hooks/useSession';
 import { useStartSession } from '@/hooks/useStartSession';
 import { useTranslator } from '@/hooks/useTranslator';
 import { requestSignInCode, verifySignInCode } from '@/lib/api/auth';
+import { parseEmail } from '@/lib/domain/parsers/email';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { CodeEntry } from './CodeEntry';
-import { EmailEntry } from './EmailEntry';
+import { RecipientEntry } from './RecipientEntry';
 
 /** Keeps the button under the field above the keyboard too. */
 const KEYBOARD_CLEARANCE = 110;
@@ -70,7 +71,18 @@ export function SignInScreen(): ReactElement {
         ) : (
           <>
             {!!expiredEmail && <Notice severity="warning" message={t('signIn.sessionExpired')} />}
-            <EmailEntry initialEmail={email} sendCode={sendCode} />
+            <RecipientEntry
+              label={t('signIn.email')}
+              initialText={email}
+              parseRecipient={parseEmail}
+              sendCode={sendCode}
+              placeholder="name@example.com"
+              autoComplete="email"
+              keyboardType="email-address"
+            />
+            <Text variant="caption" color="mutedText" align="center">
+              {t('signIn.emailHint')}
+            </Text>
           </>
         )}
       </KeyboardAwareScrollView>

@@ -14,6 +14,9 @@ const REQUEST_MESSAGE_KEYS: Record<string, MessageKey> = {
   invalid_code: 'signIn.invalidCode',
   expired_code: 'signIn.expiredCode',
   too_many_attempts: 'signIn.tooManyAttempts',
+  message_not_sent: 'summary.messageNotSent',
+  messaging_unavailable: 'summary.unavailable',
+  invalid_phone: 'form.phoneNotMobile',
   rate_limited: 'signIn.rateLimited',
 };
 

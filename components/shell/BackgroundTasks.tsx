@@ -1,7 +1,9 @@
 import { useRejectionNotice } from '@/hooks/useRejectionNotice';
+import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
 
 /** Hosts the hooks that run without a screen, signed in or not. It is a leaf, so they re-render nothing else. */
 export function BackgroundTasks(): null {
   useRejectionNotice();
+  useWidgetUpdates();
   return null;
 }

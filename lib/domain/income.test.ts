@@ -1,6 +1,6 @@
 import { buildCampaign, buildRecordSet, buildSettlement } from '@/dev/testing/recordBuilders';
 
-import { getYearlyIncome, listMonthlyCash } from './income';
+import { getChartEndMonth, getYearlyIncome, listMonthlyCash } from './income';
 import type { Campaign, RecordSet, Settlement } from './records';
 
 function buildPayments(...settlements: Partial<Settlement>[]): RecordSet {
@@ -14,6 +14,16 @@ function buildCampaigns(...campaigns: Partial<Campaign>[]): RecordSet {
     campaign: campaigns.map((fields) => buildCampaign({ status: 'published', ...fields })),
   });
 }
+
+test.each([
+  ['2027-08', '2027-08'],
+  ['2027-06', '2027-06'],
+  ['2027-01', '2027-06'],
+  ['2026-12', '2026-12'],
+  ['2026-05', '2026-06'],
+])('in June 2027 the chart for %s ends with %s', (month, expectedEndMonth) => {
+  expect(getChartEndMonth(month, '2027-06')).toBe(expectedEndMonth);
+});
 
 describe('listMonthlyCash', () => {
   test('sums paid fees by the month of the paid date, across a year boundary', () => {

@@ -24,6 +24,19 @@ export interface YearlyIncome {
   months: MonthlyIncome[];
 }
 
+export const CHART_MONTH_COUNT = 6;
+
+/**
+ * Returns the last month of the chart that shows `month`. Past months are paged from `currentMonth`,
+ * so selecting one of the visible bars does not shift the others.
+ */
+export function getChartEndMonth(month: MonthString, currentMonth: MonthString): MonthString {
+  if (month > currentMonth) return month;
+  let endMonth = currentMonth;
+  while (addMonths(endMonth, -CHART_MONTH_COUNT) >= month) endMonth = addMonths(endMonth, -CHART_MONTH_COUNT);
+  return endMonth;
+}
+
 function indexByMonth<T extends { month: MonthString }>(entries: T[]): Map<MonthString, T> {
   return new Map(entries.map((entry) => [entry.month, entry]));
 }

@@ -1,6 +1,11 @@
 import { buildCampaign, buildRecordSet, buildSettlement } from '@/dev/testing/recordBuilders';
 
-import { getMonthlySettlements, listSettlementMonths, type SettlementEntry } from './monthlySettlements';
+import {
+  getLaterUnpaidTotal,
+  getMonthlySettlements,
+  listSettlementMonths,
+  type SettlementEntry,
+} from './monthlySettlements';
 import type { RecordSet, Settlement } from './records';
 
 const TODAY = '2027-06-15';
@@ -63,6 +68,26 @@ describe('getMonthlySettlements', () => {
       pending: { amount: 235_000, count: 2 },
       overdue: { amount: 80_000, count: 1 },
     });
+  });
+});
+
+describe('getLaterUnpaidTotal', () => {
+  test('totals the unpaid settlements after the month and names the first of their months', () => {
+    const records = buildRecords(
+      { expectedDate: '2027-06-30' },
+      { expectedDate: '2027-10-01' },
+      { expectedDate: '2027-08-31' },
+      { expectedDate: '2027-07-01', paidDate: TODAY },
+    );
+    expect(getLaterUnpaidTotal(records, '2027-06')).toEqual({
+      amount: 20_000,
+      count: 2,
+      firstMonth: '2027-08',
+    });
+  });
+
+  test('is null when nothing is expected later', () => {
+    expect(getLaterUnpaidTotal(buildRecords({}), '2027-06')).toBeNull();
   });
 });
 

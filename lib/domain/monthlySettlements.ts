@@ -1,6 +1,11 @@
-import { addMonths, getMonth, type DateString, type MonthString } from './dates';
+import { addMonths, getLastDateOfMonth, getMonth, type DateString, type MonthString } from './dates';
 import type { Campaign, RecordSet, Settlement } from './records';
-import { isSettlementCounted, isSettlementOverdue, isSettlementPaid } from './settlements';
+import {
+  isSettlementCounted,
+  isSettlementOverdue,
+  isSettlementPaid,
+  isSettlementUnpaid,
+} from './settlements';
 
 export interface SettlementEntry {
   settlement: Settlement;
@@ -11,6 +16,10 @@ export interface SettlementTotal {
   /** Gross amount in won. */
   amount: number;
   count: number;
+}
+
+export interface LaterUnpaidTotal extends SettlementTotal {
+  firstMonth: MonthString;
 }
 
 export interface MonthlySettlements {
@@ -71,6 +80,23 @@ export function getMonthlySettlements(
     }
   }
   return { unpaid: unpaid.sort(compareByDate), paid: paid.sort(compareByDate).reverse(), pending, overdue };
+}
+
+/** Returns the total of the unpaid settlements that are expected after `month`, or null without any. */
+export function getLaterUnpaidTotal(records: RecordSet, month: MonthString): LaterUnpaidTotal | null {
+  const lastDate = getLastDateOfMonth(month);
+  const total = { amount: 0, count: 0 };
+  let firstDate = UNDATED_SORT_KEY;
+  for (const settlement of records.settlement.values()) {
+    const { expectedDate } = settlement;
+    if (expectedDate === null || expectedDate <= lastDate) continue;
+    const campaign = records.campaign.get(settlement.campaignId);
+    if (!campaign || !isSettlementUnpaid(settlement, campaign)) continue;
+    total.amount += settlement.amount;
+    total.count += 1;
+    if (expectedDate < firstDate) firstDate = expectedDate;
+  }
+  return total.count === 0 ? null : { ...total, firstMonth: getMonth(firstDate) };
 }
 
 /** Returns, in order, the last twelve months, the next one, and every other month with a dated settlement. */

@@ -50,6 +50,24 @@ export function getSettlementDisplayStatus(
   return isSettlementOverdue(settlement, campaign, today) ? 'overdue' : settlement.status;
 }
 
+/** Returns true when publishing the campaign will create an automatic settlement above 0 won. */
+export function isAutomaticSettlementAhead(campaign: Campaign, settlements: readonly Settlement[]): boolean {
+  return (
+    campaign.fee + campaign.manuscriptFee > 0 &&
+    campaign.status !== 'cancelled' &&
+    !hasReachedStep(campaign.status, 'published') &&
+    !settlements.some((settlement) => settlement.type === 'fee')
+  );
+}
+
+export function hasCountedSettlement(records: RecordSet): boolean {
+  for (const settlement of records.settlement.values()) {
+    const campaign = records.campaign.get(settlement.campaignId);
+    if (campaign && isSettlementCounted(settlement, campaign)) return true;
+  }
+  return false;
+}
+
 export function getUnpaidSummary(records: RecordSet, today: DateString): UnpaidSummary {
   const summary = { amount: 0, count: 0, overdueAmount: 0, overdueCount: 0 };
   for (const settlement of records.settlement.values()) {

@@ -32,7 +32,7 @@ function buildWorksheetStart(sheet: Sheet, range: string): string {
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>',
     '<selection pane="bottomLeft" activeCell="A2" sqref="A2"/>',
     '</sheetView></sheetViews>',
-    '<sheetFormatPr defaultRowHeight="18" customHeight="1"/>',
+    '<sheetFormatPr defaultRowHeight="18"/>',
     `<cols>${columns.join('')}</cols><sheetData>`,
   ].join('');
 }

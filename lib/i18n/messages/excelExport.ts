@@ -7,17 +7,13 @@ export const excelExport = defineMessages({
     startDate: '시작일',
     endDate: '종료일',
     sheets: '담을 시트',
-    rowCount: '%{count}행',
-    campaignsDescription: '종류, 상태, 날짜, 금액, 메모',
-    progressDescription: '플랫폼별 마감과 완료일',
-    settlementsDescription: '세전 금액, 원천징수, 실수령액',
+    rowCount: '%{formattedCount}행',
     campaignRule:
       '캠페인은 선정일, 방문일, 마감일, 발행일 중 하나가 기간 안에 있으면 담겨요. 날짜가 하나도 없으면 등록한 날을 봐요.',
     settlementRule: '정산은 입금일을 보고, 없으면 입금 예정일, 그것도 없으면 캠페인을 따라요.',
-    nothingToExport: '내보낼 내용이 없어요',
-    nothingToExportHint: '기간을 넓히거나 다른 시트를 골라 보세요.',
+    nothingToExport: '이 기간에는 내보낼 내용이 없어요',
     noSheetSelected: '시트를 하나 이상 골라 주세요',
-    export: '%{count}행 내보내기',
+    export: '%{formattedCount}행 내보내기',
     exportDisabled: '내보내기',
     writing: '엑셀 파일을 만들고 있어요',
     writeFailed: '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
@@ -29,17 +25,13 @@ export const excelExport = defineMessages({
     startDate: 'From',
     endDate: 'To',
     sheets: 'Sheets',
-    rowCount: { one: '%{count} row', other: '%{count} rows' },
-    campaignsDescription: 'Kind, status, dates, amounts, notes',
-    progressDescription: 'Deadline and completion per platform',
-    settlementsDescription: 'Gross, tax withheld and net',
+    rowCount: { one: '%{formattedCount} row', other: '%{formattedCount} rows' },
     campaignRule:
       'A campaign is included when its selected, visit, deadline or publication date is in the range, or its creation date if it has none of them.',
     settlementRule: 'A settlement goes by its paid date, else its expected date, else its campaign.',
     nothingToExport: 'Nothing to export',
-    nothingToExportHint: 'Widen the date range or choose other sheets.',
     noSheetSelected: 'Choose at least one sheet',
-    export: { one: 'Export %{count} row', other: 'Export %{count} rows' },
+    export: { one: 'Export %{formattedCount} row', other: 'Export %{formattedCount} rows' },
     exportDisabled: 'Export',
     writing: 'Creating the Excel file',
     writeFailed: 'Couldn’t create the file. Check your phone’s storage and try again.',
@@ -55,6 +47,19 @@ export const excelRange = defineMessages({
 export const excelSheet = defineMessages({
   ko: { campaigns: '캠페인', progress: '협찬 진행 현황', settlements: '정산' },
   en: { campaigns: 'Campaigns', progress: 'Sponsorship progress', settlements: 'Settlements' },
+});
+
+export const excelSheetDescription = defineMessages({
+  ko: {
+    campaigns: '상태, 날짜, 금액, 메모',
+    progress: '플랫폼별 마감과 완료일',
+    settlements: '수입, 세금, 실수령액',
+  },
+  en: {
+    campaigns: 'Status, dates, amounts',
+    progress: 'Deadlines per platform',
+    settlements: 'Gross, tax and net',
+  },
 });
 
 export const excelColumn = defineMessages({

@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { FileSharer, FileType } from '@/lib/dependencies';
+import type { Sheet } from '@/lib/export/xlsx/sheet';
+import { writeWorkbook } from '@/lib/export/xlsx/writeWorkbook';
+
+import { useServices } from './useServices';
+
+const XLSX_FILE_TYPE: FileType = {
+  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  uniformTypeIdentifier: 'org.openxmlformats.spreadsheetml.sheet',
+};
+
+export type ExportState =
+  { status: 'idle' | 'sharing' | 'writeFailed' | 'shareFailed' } | { status: 'writing'; progress: number };
+
+export interface WorkbookExport {
+  state: ExportState;
+  startExport(fileName: string, sheets: readonly Sheet[]): Promise<void>;
+  cancelExport(): void;
+}
+
+/** A file that cannot be deleted now is deleted at the next launch, so a failure needs no message. */
+function deleteExportFiles(fileSharer: FileSharer): Promise<void> {
+  return fileSharer.deleteTemporaryFiles().catch(() => undefined);
+}
+
+/** Deletes the files of an export during which the app was killed. */
+export function useExportCleanup(): void {
+  const { fileSharer } = useServices().dependencies;
+  useEffect(() => void deleteExportFiles(fileSharer), [fileSharer]);
+}
+
+/**
+ * Writes a workbook and opens the share sheet. A shared file is deleted on unmount and not earlier:
+ * on Android the receiving app may still be reading it after the share sheet has closed.
+ */
+export function useWorkbookExport(): WorkbookExport {
+  const { fileSharer } = useServices().dependencies;
+  const [state, setState] = useState<ExportState>({ status: 'idle' });
+  const activeExport = useRef<AbortController | null>(null);
+
+  useEffect(
+    () => () => {
+      activeExport.current?.abort();
+      void deleteExportFiles(fileSharer);
+    },
+    [fileSharer],
+  );
+
+  async function startExport(fileName: string, sheets: readonly Sheet[]): Promise<void> {
+    if (activeExport.current) return;
+    activeExport.current = new AbortController();
+    const { signal } = activeExport.current;
+    let failureStatus: 'writeFailed' | 'shareFailed' = 'writeFailed';
+    try {
+      setState({ status: 'writing', progress: 0 });
+      const bytes = await writeWorkbook(sheets, {
+        signal,
+        onProgress: (progress) => setState({ status: 'writing', progress }),
+      });
+      const uri = await fileSharer.writeTemporaryFile(fileName, bytes);
+      failureStatus = 'shareFailed';
+      setState({ status: 'sharing' });
+      await fileSharer.shareFile(uri, XLSX_FILE_TYPE);
+      setState({ status: 'idle' });
+    } catch {
+      if (!signal.aborted) await deleteExportFiles(fileSharer);
+      setState({ status: signal.aborted ? 'idle' : failureStatus });
+    } finally {
+      activeExport.current = null;
+    }
+  }
+
+  return { state, startExport, cancelExport: () => activeExport.current?.abort() };
+}

@@ -346,6 +346,299 @@ paths:
               schema: { $ref: '#/components/schemas/Analysis' }
         default: { $ref: '#/components/responses/Error' }
 
+  /auth/providers:
+    get:
+      operationId: listSocialProviders
+      tags: [social]
+      security: []
+      responses:
+        '200':
+          description: The configured OpenID Connect providers, in display order.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/SocialProvider' } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/social/start:
+    post:
+      operationId: startSocialSignIn
+      tags: [social]
+      description: Issues a nonce for ten minutes. Fails with `unknown_provider` (400) or `provider_unavailable` (503).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [provider]
+              properties:
+                provider: { $ref: '#/components/schemas/SocialProviderId' }
+      responses:
+        '200':
+          description: The authorization request, to which the app adds `state` and its PKCE challenge.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SocialAuthorizationRequest' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/social/callback:
+    get:
+      operationId: relaySocialCallback
+      tags: [social]
+      description: The redirect URI to register with providers. It passes on only `code`, `state` and `error`.
+      security: []
+      parameters:
+        - { name: code, in: query, schema: { type: string, maxLength: 4096 } }
+        - { name: state, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: error, in: query, schema: { type: string, maxLength: 200 } }
+      responses:
+        '303': { $ref: '#/components/responses/AppRedirect' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: relaySocialFormCallback
+      tags: [social]
+      description: The same relay for providers that use `response_mode=form_post`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                code: { type: string, maxLength: 4096 }
+                state: { type: string, maxLength: 200 }
+                error: { type: string, maxLength: 200 }
+      responses:
+        '303': { $ref: '#/components/responses/AppRedirect' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/social/exchange:
+    post:
+      operationId: exchangeSocialCode
+      tags: [social]
+      description: |
+        Redeems an authorization code with the client secret. Fails with `invalid_nonce`, `invalid_grant` or
+        `invalid_identity_token` (400), or `provider_unavailable` (503).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [provider, code, codeVerifier, nonce]
+              properties:
+                provider: { $ref: '#/components/schemas/SocialProviderId' }
+                code: { type: string, minLength: 1, maxLength: 4096 }
+                codeVerifier: { type: string, pattern: '^[A-Za-z0-9._~-]{43,128}$' }
+                nonce: { $ref: '#/components/schemas/SocialNonce' }
+      responses:
+        '200':
+          description: The identity token for `POST /auth/social`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [idToken]
+                properties:
+                  idToken: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/social:
+    post:
+      operationId: signInWithIdentityToken
+      tags: [social]
+      description: |
+        Spends the nonce and starts a session. An identity seen for the first time joins or creates the account of
+        its verified e-mail address. Fails with `invalid_nonce`, `invalid_identity_token` or `email_not_verified` (400).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [provider, idToken, nonce]
+              properties:
+                provider: { $ref: '#/components/schemas/SocialProviderId' }
+                idToken: { type: string, maxLength: 16384 }
+                nonce: { $ref: '#/components/schemas/SocialNonce' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account:
+    get:
+      operationId: getAccount
+      tags: [account]
+      responses:
+        '200': { $ref: '#/components/responses/CurrentAccount' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      description: Revokes every session, stops messages and frees the address at once. A job then purges the data.
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/phone/code:
+    post:
+      operationId: requestPhoneCode
+      tags: [account]
+      description: |
+        Sends a one-time code to a Korean mobile number, within the limits of sign-in codes. Fails with
+        `invalid_phone` (400), `messaging_unavailable` (503, no gateway) or `message_not_sent` (503).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone, language]
+              properties:
+                phone: { $ref: '#/components/schemas/MobileNumber' }
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '204': { description: The code was sent. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/phone/verify:
+    post:
+      operationId: verifyPhoneCode
+      tags: [account]
+      description: Replaces the account's number with the verified one. Fails like `/auth/verify`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [phone, code]
+              properties:
+                phone: { $ref: '#/components/schemas/MobileNumber' }
+                code: { $ref: '#/components/schemas/OneTimeCode' }
+      responses:
+        '200': { $ref: '#/components/responses/CurrentAccount' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/phone:
+    delete:
+      operationId: deletePhone
+      tags: [account]
+      description: Removes the number, opts out of the summary and withdraws consent.
+      responses:
+        '200': { $ref: '#/components/responses/CurrentAccount' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/summary:
+    put:
+      operationId: putSummaryPreferences
+      tags: [account]
+      description: |
+        Withdrawing consent also opts out. Opting in fails with `phone_not_verified` (409) or
+        `messaging_unavailable` (503).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [optIn, hasConsent, language]
+              properties:
+                optIn: { type: boolean }
+                hasConsent: { type: boolean }
+                language:
+                  description: The device's language, used while the `settings` record names none.
+                  allOf: [{ $ref: '#/components/schemas/Language' }]
+      responses:
+        '200': { $ref: '#/components/responses/CurrentAccount' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/summary/preview:
+    get:
+      operationId: getSummaryPreview
+      tags: [account]
+      parameters:
+        - { name: language, in: query, required: true, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The message that today's synced records produce.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [text]
+                properties:
+                  text: { type: string, nullable: true, description: Null when the summary would be skipped. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/push-token:
+    put:
+      operationId: putPushToken
+      tags: [account]
+      description: Attaches the device's token to this session, replacing an earlier one. It ends with the session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token, platform]
+              properties:
+                token: { type: string, pattern: '^[!-~]+$', maxLength: 1024, example: 'f3a9c2' }
+                platform: { type: string, enum: [ios, android] }
+      responses:
+        '204': { description: The token is registered. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePushToken
+      tags: [account]
+      responses:
+        '204': { description: This session has no token. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/data-copy:
+    get:
+      operationId: getDataCopy
+      tags: [account]
+      responses:
+        '200': { $ref: '#/components/responses/CurrentDataCopy' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: requestDataCopy
+      tags: [account]
+      description: Starts building a JSON archive, at most five times a day. Fails with `storage_unavailable` (503).
+      responses:
+        '202': { $ref: '#/components/responses/CurrentDataCopy' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /open:
+    get:
+      operationId: getLandingPage
+      tags: [summary]
+      description: The page behind the summary's https link. Its button opens `duedam://home`.
+      security: []
+      parameters:
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: A static page.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -392,6 +685,20 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/WeddingItem' }
+    CurrentAccount:
+      description: The account's current state.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Account' }
+    CurrentDataCopy:
+      description: The state of the latest archive.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/DataCopy' }
+    AppRedirect:
+      description: Sends the browser to `duedam://sign-in`.
+      headers:
+        Location: { required: true, schema: { type: string } }
 
   schemas:
     Error:
@@ -433,6 +740,77 @@ components:
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
+
+    SocialProviderId: { type: string, pattern: '^[a-z0-9-]{1,40}$', example: kakao }
+    SocialNonce: { type: string, pattern: '^[!-~]{1,100}$', example: 'N4WQ7B2ZK6XH3TDV5RJY2MCF7A' }
+
+    SocialProvider:
+      type: object
+      required: [id, label]
+      properties:
+        id: { $ref: '#/components/schemas/SocialProviderId' }
+        label: { type: string }
+
+    SocialAuthorizationRequest:
+      type: object
+      required: [authorizationEndpoint, clientId, redirectUri, scopes, nonce, extraParams]
+      properties:
+        authorizationEndpoint: { type: string }
+        clientId: { type: string }
+        redirectUri: { type: string }
+        scopes: { type: array, items: { type: string } }
+        nonce: { $ref: '#/components/schemas/SocialNonce' }
+        extraParams: { type: object, additionalProperties: { type: string } }
+
+    MobileNumber:
+      type: string
+      description: Hyphens, spaces and +82 are accepted.
+      maxLength: 50
+      example: 010-1234-5678
+
+    Account:
+      type: object
+      required: [capabilities, phone, summaryOptIn, summaryConsentAt, lastSummary]
+      properties:
+        capabilities: { $ref: '#/components/schemas/Capabilities' }
+        phone: { type: string, nullable: true, description: The verified number in E.164 form. }
+        summaryOptIn: { type: boolean }
+        summaryConsentAt: { type: string, format: date-time, nullable: true }
+        lastSummary:
+          nullable: true
+          allOf: [{ $ref: '#/components/schemas/SummaryLog' }]
+
+    Capabilities:
+      type: object
+      description: Which optional services this server is configured with.
+      required: [messaging, push, dataCopy]
+      properties:
+        messaging: { type: boolean }
+        push: { type: boolean }
+        dataCopy: { type: boolean }
+
+    SummaryLog:
+      type: object
+      required: [date, sentAt, result, channel, errorCode]
+      properties:
+        date: { type: string, example: '2027-06-15' }
+        sentAt: { type: string, format: date-time }
+        result: { type: string, enum: [sent, failed, skipped], x-go-type: string }
+        channel: { type: string, enum: [message, push, null], nullable: true, x-go-type: string }
+        errorCode:
+          type: string
+          nullable: true
+          description: |
+            Why the message failed, also when the push fallback succeeded: `gateway_error`, `gateway_timeout`,
+            `recipient_gone` or `interrupted`.
+
+    DataCopy:
+      type: object
+      required: [status, url, expiresAt]
+      properties:
+        status: { type: string, enum: [none, pending, ready, failed], x-go-type: string }
+        url: { type: string, nullable: true, description: Downloads the archive without a session. }
+        expiresAt: { type: string, format: date-time, nullable: true, description: When `url` stops working. }
 
     Entity:
       type: string

@@ -13,6 +13,8 @@ import (
 	"syscall"
 	"time"
 
+	"golang.org/x/sync/errgroup"
+
 	"duedam/server/dev/devconfig"
 	"duedam/server/dev/devdb"
 	"duedam/server/dev/devserver"
@@ -55,5 +57,9 @@ func runDevServer() (err error) {
 	fmt.Printf("API:        http://%s\n", listener.Addr())
 	fmt.Printf("Test login: %s (has sample data; any other address starts empty)\n", testLoginEmail)
 	fmt.Printf("            The sign-in code is printed here and listed at http://%s/dev/outbox\n", listener.Addr())
-	return server.Serve(ctx, listener)
+
+	group, groupContext := errgroup.WithContext(ctx)
+	group.Go(func() error { return server.Serve(groupContext, listener) })
+	group.Go(func() error { return server.RunWorker(groupContext) })
+	return group.Wait()
 }

@@ -15,12 +15,14 @@ import (
 	"syscall"
 	"time"
 
+	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
 	analysisservice "duedam/server/internal/analysis/service"
 	"duedam/server/internal/application"
 	"duedam/server/internal/config"
 	"duedam/server/internal/database"
+	"duedam/server/internal/httpapi"
 	"duedam/server/internal/mail"
 	"duedam/server/internal/records"
 )
@@ -29,6 +31,7 @@ type command func(ctx context.Context, settings config.Config, logger *slog.Logg
 
 var commands = map[string]command{
 	"serve":       runServe,
+	"worker":      runWorker,
 	"migrate":     runMigrate,
 	"renew-epoch": runRenewEpoch,
 }
@@ -61,11 +64,17 @@ func newApplication(ctx context.Context, settings config.Config, logger *slog.Lo
 	if err != nil {
 		return nil, err
 	}
+	optionalServices, err := application.NewOptionalServices(settings)
+	if err != nil {
+		return nil, err
+	}
 	return application.New(ctx, settings, application.Dependencies{
-		Logger:     logger,
-		Now:        time.Now,
-		MailSender: mail.NewSMTPSender(settings, nil),
-		Extractor:  extractor,
+		Logger:           logger,
+		Now:              time.Now,
+		MailSender:       mail.NewSMTPSender(settings, nil),
+		OptionalServices: optionalServices,
+		Middleware:       []gin.HandlerFunc{httpapi.RequireHTTPS(settings.TrustedProxies)},
+		Extractor:        extractor,
 	})
 }
 
@@ -82,6 +91,15 @@ func runServe(ctx context.Context, settings config.Config, logger *slog.Logger) 
 	}
 	logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 	return app.Serve(ctx, listener)
+}
+
+func runWorker(ctx context.Context, settings config.Config, logger *slog.Logger) error {
+	app, err := newApplication(ctx, settings, logger)
+	if err != nil {
+		return err
+	}
+	logger.InfoContext(ctx, "processing jobs", "queue", settings.JobQueue)
+	return errors.Join(app.RunWorker(ctx), app.Close())
 }
 
 func runMigrate(ctx context.Context, settings config.Config, logger *slog.Logger) error {

@@ -3,6 +3,7 @@
 package devserver
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"io"
@@ -35,8 +36,10 @@ type Options struct {
 // Server is an application that depends on nothing but PostgreSQL.
 type Server struct {
 	*application.Application
-	Outbox *standins.Outbox
-	Model  *scriptedmodel.Endpoint
+	Outbox           *standins.Outbox
+	Bucket           *standins.Bucket
+	IdentityProvider *standins.IdentityProvider
+	Model            *scriptedmodel.Endpoint
 
 	now func() time.Time
 	// stopFunctions stop the in-process stand-ins.
@@ -51,6 +54,7 @@ func New(ctx context.Context, options Options) (*Server, error) {
 		return nil, err
 	}
 	server.registerDevRoutes()
+	server.registerAccountRoutes()
 	return server, nil
 }
 
@@ -72,12 +76,19 @@ func (s *Server) wireApplication(ctx context.Context, options Options) (err erro
 	s.Model = scriptedmodel.Start()
 	s.stopFunctions = append(s.stopFunctions, s.Model.Close)
 
+	settings.PublicURL = cmp.Or(settings.PublicURL, "http://"+settings.HTTPAddr)
+	optionalServices, err := s.startOptionalServices(ctx)
+	if err != nil {
+		return err
+	}
+
 	dependencies := application.Dependencies{
-		Logger:     options.Logger,
-		Now:        options.Now,
-		MailSender: s.Outbox,
-		Extractor:  scriptedmodel.Extractor{Endpoint: s.Model, Default: extractor},
-		Middleware: []gin.HandlerFunc{allowPreviewOrigin()},
+		Logger:           options.Logger,
+		Now:              options.Now,
+		MailSender:       s.Outbox,
+		OptionalServices: optionalServices,
+		Extractor:        scriptedmodel.Extractor{Endpoint: s.Model, Default: extractor},
+		Middleware:       []gin.HandlerFunc{allowPreviewOrigin()},
 	}
 	if options.ConfigureDependencies != nil {
 		options.ConfigureDependencies(&dependencies)

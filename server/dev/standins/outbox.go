@@ -7,27 +7,33 @@ import (
 	"io"
 	"sync"
 
+	"duedam/server/internal/gateway"
 	"duedam/server/internal/mail"
 )
 
 // OutboxContents is the response of GET /dev/outbox. Each list is oldest first.
 type OutboxContents struct {
-	Mails    []mail.Message `json:"mails"`
-	Messages []any          `json:"messages"`
-	Pushes   []any          `json:"pushes"`
+	Mails    []mail.Message    `json:"mails"`
+	Messages []gateway.Message `json:"messages"`
+	Pushes   []gateway.Push    `json:"pushes"`
 }
 
 // Outbox records and prints what the server would send.
 type Outbox struct {
 	output io.Writer
 
-	mutex    sync.Mutex
-	contents OutboxContents
+	mutex                sync.Mutex
+	contents             OutboxContents
+	isFailingByRecipient map[string]bool
 }
 
 // NewOutbox returns an empty outbox that prints one line per delivery to output.
 func NewOutbox(output io.Writer) *Outbox {
-	return &Outbox{output: output, contents: OutboxContents{Mails: []mail.Message{}, Messages: []any{}, Pushes: []any{}}}
+	return &Outbox{
+		output:               output,
+		contents:             OutboxContents{Mails: []mail.Message{}, Messages: []gateway.Message{}, Pushes: []gateway.Push{}},
+		isFailingByRecipient: map[string]bool{},
+	}
 }
 
 // SendMail implements mail.Sender.

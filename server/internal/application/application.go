@@ -20,19 +20,22 @@ import (
 	"duedam/server/internal/database"
 	"duedam/server/internal/health"
 	"duedam/server/internal/httpapi"
+	"duedam/server/internal/jobs"
 	"duedam/server/internal/live"
 	"duedam/server/internal/mail"
 	"duedam/server/internal/otp"
 	"duedam/server/internal/ratelimit"
 	"duedam/server/internal/records"
+	"duedam/server/internal/summary"
 )
 
 // Dependencies holds what an entry point provides.
 type Dependencies struct {
-	Logger     *slog.Logger
-	Now        func() time.Time
-	MailSender mail.Sender
-	Extractor  analysis.CampaignExtractor
+	Logger           *slog.Logger
+	Now              func() time.Time
+	MailSender       mail.Sender
+	OptionalServices OptionalServices
+	Extractor        analysis.CampaignExtractor
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
 }
@@ -44,6 +47,8 @@ type Application struct {
 	Users    *auth.Users
 	Sessions *auth.Sessions
 	Records  *records.Service
+	// SummarySender is nil when no message gateway is configured.
+	SummarySender *summary.Sender
 
 	settings    config.Config
 	logger      *slog.Logger
@@ -51,6 +56,8 @@ type Application struct {
 	hub         *live.Hub
 	limiter     *ratelimit.Limiter
 	codes       *otp.Codes
+	queue       *jobs.Queue
+	jobs        []jobs.Job
 }
 
 // The aliases give each embedded handler a distinct field name.
@@ -64,6 +71,7 @@ type (
 // handlers implements api.StrictServerInterface with one handler per feature.
 type handlers struct {
 	*analysisHandler
+	accountHandlers
 	*authHandler
 	*healthHandler
 	*recordsHandler
@@ -105,6 +113,7 @@ func (a *Application) wireFeatures(dependencies Dependencies) (err error) {
 	liveHandler := &live.Handler{Hub: a.hub, Authenticator: a.Sessions, Cursors: a.Records}
 	a.Router, err = httpapi.NewRouter(httpapi.Options{
 		Handlers: handlers{
+			accountHandlers: a.wireAccountFeatures(dependencies),
 			analysisHandler: &analysisservice.Handler{DB: a.DB, Extractor: dependencies.Extractor, Now: now},
 			authHandler:     &auth.Handler{Users: a.Users, Sessions: a.Sessions, Codes: a.codes, MailSender: dependencies.MailSender},
 			healthHandler:   &health.Handler{DB: a.DB},

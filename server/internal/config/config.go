@@ -20,12 +20,25 @@ type Config struct {
 	DatabaseURL            string `mapstructure:"DATABASE_URL"`
 	DatabaseMaxConnections int    `mapstructure:"DATABASE_MAX_CONNECTIONS"`
 	RedisURL               string `mapstructure:"REDIS_URL"`
+	JobQueue               string `mapstructure:"JOB_QUEUE"`
 
 	SMTPHost     string `mapstructure:"SMTP_HOST"`
 	SMTPPort     int    `mapstructure:"SMTP_PORT"`
 	SMTPUsername string `mapstructure:"SMTP_USERNAME"`
 	SMTPPassword string `mapstructure:"SMTP_PASSWORD"`
 	MailFrom     string `mapstructure:"MAIL_FROM"`
+
+	PublicURL         string `mapstructure:"PUBLIC_URL"`
+	MessageGatewayURL string `mapstructure:"MESSAGE_GATEWAY_URL"`
+	PushGatewayURL    string `mapstructure:"PUSH_GATEWAY_URL"`
+	GatewaySecret     string `mapstructure:"GATEWAY_SECRET"`
+	OIDCProviders     string `mapstructure:"OIDC_PROVIDERS"`
+
+	S3Endpoint        string `mapstructure:"S3_ENDPOINT"`
+	S3Region          string `mapstructure:"S3_REGION"`
+	S3Bucket          string `mapstructure:"S3_BUCKET"`
+	S3AccessKeyID     string `mapstructure:"S3_ACCESS_KEY_ID"`
+	S3SecretAccessKey string `mapstructure:"S3_SECRET_ACCESS_KEY"`
 
 	ModelBaseURL string `mapstructure:"MODEL_BASE_URL"`
 	ModelAPIKey  string `mapstructure:"MODEL_API_KEY"`
@@ -34,7 +47,7 @@ type Config struct {
 
 // NewDefault returns the values used for variables that are not set.
 func NewDefault() Config {
-	return Config{HTTPAddr: ":8080", DatabaseMaxConnections: 20, SMTPPort: 587}
+	return Config{HTTPAddr: ":8080", DatabaseMaxConnections: 20, JobQueue: "duedam", SMTPPort: 587}
 }
 
 // Load overrides defaults with the variables of envFilePath, if it exists, and then with the environment.

@@ -22,6 +22,7 @@ func (c Config) ValidateForProduction() error {
 		c.validateMailFrom(),
 		c.validateSigningKey(),
 		c.validateTransport(),
+		c.validateOptionalServices(),
 	)
 }
 

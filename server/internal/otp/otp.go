@@ -8,7 +8,6 @@ import (
 	"fmt"
 	"math/big"
 	"net/http"
-	"net/netip"
 	"time"
 
 	"golang.org/x/crypto/bcrypt"
@@ -23,9 +22,8 @@ import (
 const Lifetime = 10 * time.Minute
 
 const (
-	maxAttemptCount    = 5
-	possibleCodeCount  = 1_000_000
-	ipv6SubscriberBits = 64
+	maxAttemptCount   = 5
+	possibleCodeCount = 1_000_000
 )
 
 var (
@@ -63,7 +61,7 @@ func New(db *gorm.DB, limiter *ratelimit.Limiter, now func() time.Time) *Codes {
 
 // Issue returns a new code for subject and invalidates the previous one. It is rate-limited by subject and clientIP.
 func (c *Codes) Issue(ctx context.Context, subject, clientIP string) (string, error) {
-	if err := c.limiter.Consume(ctx, "code-ip:"+getSubscriberAddress(clientIP), ipLimit); err != nil {
+	if err := c.limiter.Consume(ctx, "code-ip:"+ratelimit.GetSubscriberAddress(clientIP), ipLimit); err != nil {
 		return "", err
 	}
 	if err := c.limiter.Consume(ctx, "code-subject:"+subject, subjectLimit); err != nil {
@@ -125,13 +123,4 @@ func (c *Codes) DeleteExpired(ctx context.Context) error {
 func hashSubject(subject string) []byte {
 	hash := sha256.Sum256([]byte(subject))
 	return hash[:]
-}
-
-// getSubscriberAddress maps an IPv6 address to its /64, all of which one subscriber controls.
-func getSubscriberAddress(clientIP string) string {
-	address, err := netip.ParseAddr(clientIP)
-	if err != nil || address.Unmap().Is4() {
-		return clientIP
-	}
-	return netip.PrefixFrom(address, ipv6SubscriberBits).Masked().String()
 }

@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
+import { findChromium } from '@/e2e/support/findChromium';
 import { PALETTES } from '@/lib/theme/palette';
 
 const INK = PALETTES.light.primary;
@@ -20,7 +21,7 @@ const IMAGES = [
 
 async function renderIcons(): Promise<void> {
   const logo = readFileSync('assets/images/logo.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { name, size, scale, color, dotColor, background = 'transparent' } of IMAGES) {
     await page.setViewportSize({ width: size, height: size });

@@ -5,6 +5,8 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { renderToStaticMarkup } from 'react-dom/server';
 
+import { findChromium } from '@/e2e/support/findChromium';
+
 import { GalleryPage } from './GalleryPage';
 
 const OUTPUT_DIRECTORY = path.resolve('screenshots/widgets');
@@ -14,7 +16,7 @@ async function captureGallery(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(pagePath, `<!doctype html>${renderToStaticMarkup(<GalleryPage />)}`);
 
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ deviceScaleFactor: 2 });
   await page.goto(pathToFileURL(pagePath).href);
   await page.evaluate(() => document.fonts.ready);

@@ -25,7 +25,7 @@ export function planCategoryUpdate(
 export function planCategoryCreation(
   categories: readonly ChecklistCategory[],
   id: string,
-  name: string,
+  name: string | null,
 ): Edit[] {
   return [
     { entity: 'weddingCategory', id, operation: 'upsert', fields: { name, order: getNextOrder(categories) } },

@@ -1,0 +1,1 @@
+export { WeddingScreen as default } from '@/components/wedding/WeddingScreen';

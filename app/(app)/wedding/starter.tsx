@@ -1,0 +1,1 @@
+export { StarterTasksScreen as default } from '@/components/wedding/StarterTasksScreen';

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+
+import { RowsCard } from '@/components/ui/Card';
+import { TextField } from '@/components/ui/form/TextField';
+import { Sheet } from '@/components/ui/layout/Sheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useTranslator } from '@/hooks/useTranslator';
+import { searchCampaigns } from '@/lib/domain/search';
+
+const MAX_ROW_COUNT = 30;
+/** A shorter list is quicker to read than to search. */
+const MIN_SEARCHABLE_COUNT = 7;
+
+interface LinkPickerSheetProps<Choice> {
+  title: string;
+  searchLabel: string;
+  choices: readonly Choice[];
+  getDetail(choice: Choice): string;
+  onChoose(choice: Choice): void;
+  /** Also called after a choice. */
+  onDismiss(): void;
+}
+
+/** Chooses the campaign for an item, or the item for a campaign. */
+export function LinkPickerSheet<Choice extends { id: string; title: string }>(
+  props: LinkPickerSheetProps<Choice>,
+): ReactElement {
+  const { title, searchLabel, choices, getDetail, onChoose, onDismiss } = props;
+  const { t } = useTranslator();
+  const [query, setQuery] = useState('');
+  const matches = searchCampaigns(choices, query);
+  const hiddenCount = matches.length - MAX_ROW_COUNT;
+
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      {choices.length >= MIN_SEARCHABLE_COUNT && (
+        <RowsCard>
+          <TextField
+            label={searchLabel}
+            value={query}
+            onChangeText={setQuery}
+            returnKeyType="search"
+            autoCorrect={false}
+          />
+        </RowsCard>
+      )}
+      {matches.length > 0 && (
+        <RowsCard>
+          {matches.slice(0, MAX_ROW_COUNT).map((choice) => (
+            <ListRow
+              key={choice.id}
+              title={choice.title}
+              detail={getDetail(choice)}
+              onPress={() => {
+                onDismiss();
+                onChoose(choice);
+              }}
+            />
+          ))}
+        </RowsCard>
+      )}
+      {(matches.length === 0 || hiddenCount > 0) && (
+        <Text color="mutedText" align="center">
+          {hiddenCount > 0 ? t('wedding.moreMatches', { count: hiddenCount }) : t('wedding.noMatches')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

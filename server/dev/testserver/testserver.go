@@ -118,7 +118,12 @@ func (s *Server) SignIn(email string) *Client {
 // SignInNewUser returns a client for a new, empty account.
 func (s *Server) SignInNewUser() *Client {
 	s.t.Helper()
-	return s.SignIn(strings.ToLower(rand.Text()) + "@example.com")
+	return s.SignIn(NewEmail())
+}
+
+// NewEmail returns a random address.
+func NewEmail() string {
+	return strings.ToLower(rand.Text()) + "@example.com"
 }
 
 type lockedBuffer struct {

@@ -7,8 +7,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"duedam/server/dev/sampledata"
 	"duedam/server/dev/testserver"
 	"duedam/server/internal/api"
 )
@@ -64,4 +66,25 @@ func newCampaignUpserts(count int, fields object) []api.Mutation {
 		mutations[index] = newCampaignUpsert(fields)
 	}
 	return mutations
+}
+
+// seedSampleData also advances the clock past the timestamps of the sample records.
+func seedSampleData(t *testing.T, server *testserver.Server, client *testserver.Client) {
+	t.Helper()
+	require.NoError(t, sampledata.Seed(t.Context(), server.Records, client.User.ID, server.Now()))
+	server.AdvanceTime(time.Minute)
+}
+
+// assertSameChanges compares two full pulls, ignoring their order.
+func assertSameChanges(t *testing.T, expectedChanges, actualChanges []api.Change) {
+	t.Helper()
+	require.Len(t, actualChanges, len(expectedChanges))
+	for _, expected := range expectedChanges {
+		actual, isFound := findChange(actualChanges, expected.Entity, expected.ID)
+		require.True(t, isFound, "%s %s is missing", expected.Entity, expected.ID)
+		assert.Equal(t, expected.Deleted, actual.Deleted)
+		assert.Equal(t, expected.UpdatedAt, actual.UpdatedAt)
+		assert.JSONEq(t, string(expected.Fields), string(actual.Fields))
+		assert.JSONEq(t, string(expected.FieldUpdatedAt), string(actual.FieldUpdatedAt))
+	}
 }

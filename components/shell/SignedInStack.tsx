@@ -1,6 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { StepperProvider } from '@/components/campaign/stepper/StepperProvider';
+
 export function SignedInStack(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <StepperProvider>
+      <Stack screenOptions={{ headerShown: false }} />
+    </StepperProvider>
+  );
 }

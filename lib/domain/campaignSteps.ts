@@ -8,10 +8,16 @@ import {
   type Edit,
   type RecordSet,
 } from './records';
+import { hasReachedStep } from './status';
 
 /** Returns null for a settled or cancelled campaign. */
 export function getNextStep(status: CampaignStatus): CampaignStep | null {
   return status === 'cancelled' ? null : (CAMPAIGN_STEPS[CAMPAIGN_STEPS.indexOf(status) + 1] ?? null);
+}
+
+/** Returns true while `step` is still ahead. Nothing is ahead of a cancelled campaign. */
+export function isAwaitingStep(status: CampaignStatus, step: CampaignStep): boolean {
+  return status !== 'cancelled' && !hasReachedStep(status, step);
 }
 
 export function planCancellation(campaign: Campaign): Edit[] {
@@ -27,8 +33,4 @@ export function getRestoredStep(records: RecordSet, campaign: Campaign): Campaig
     ({ postUrl, completedDate }) => postUrl ?? completedDate,
   );
   return campaign.selectedDate || campaign.visitAt || hasPosted ? 'selected' : 'applied';
-}
-
-export function planRestoration(records: RecordSet, campaign: Campaign): Edit[] {
-  return [createCampaignEdit(campaign.id, { status: getRestoredStep(records, campaign) })];
 }

@@ -66,6 +66,7 @@ export const mobilePhoneSchema = createOptionalSchema(parseMobilePhone).pipe(req
 export const emailSchema = createOptionalSchema(parseEmail).pipe(requiredTextSchema);
 
 export const optionalDateSchema = z.string().refine(isValidDate, 'form.dateInvalid').nullable();
+export const requiredDateSchema = optionalDateSchema.pipe(requiredTextSchema);
 
 export const keywordsSchema = z
   .string()

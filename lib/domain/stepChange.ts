@@ -8,6 +8,7 @@ import {
   planCampaignUpdate,
   type PlatformPostValues,
 } from './campaignEdits';
+import { isAwaitingStep } from './campaignSteps';
 import { getSeoulDate, type DateString } from './dates';
 import { findPlatformPost, hasPlatformDeadlines, listPlatformDeadlines } from './platformPosts';
 import type {
@@ -164,7 +165,8 @@ export function planStepChange(
   const changes = {
     status: step,
     ...getStartFields(change, startDate),
-    ...pickChangedFields<Partial<CampaignFields>>(campaign, { postUrl, expectedPaymentDate }),
+    postUrl,
+    expectedPaymentDate,
   };
   return [
     ...(isKeepingPayment
@@ -187,6 +189,10 @@ export function planPlatformTick(
 /** Returns true when ticking `platform` leaves nothing to post, so that Published is offered. */
 export function isLastUntickedPlatform(records: RecordSet, campaign: Campaign, platform: Platform): boolean {
   const untickedPlatforms = listUntickedPlatforms(records, campaign);
-  const isInProgress = campaign.status !== 'cancelled' && !hasReachedStep(campaign.status, 'published');
+  const isInProgress = isAwaitingStep(campaign.status, 'published');
   return isInProgress && untickedPlatforms.length === 1 && untickedPlatforms[0] === platform;
+}
+
+export function sumAmounts(settlements: readonly Settlement[]): number {
+  return settlements.reduce((sum, { amount }) => sum + amount, 0);
 }

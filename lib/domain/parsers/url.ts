@@ -2,6 +2,7 @@ import { countCodePoints, MAX_URL_LENGTH } from '../limits';
 import { acceptValue, rejectInput, type ParseResult } from './parseResult';
 import { cleanSingleLineText, removeInvisibleCharacters } from './text';
 
+const MAX_DISPLAY_LENGTH = 28;
 const EMBEDDED_URL = /https?:\/\/[^\s<>"]*/gi;
 /** A scheme has no dot, which distinguishes it from `example.com:8080`. */
 const SCHEME = /^[a-z][a-z\d+-]*:/i;
@@ -37,7 +38,9 @@ export function parseUrl(text: string): ParseResult<string> {
   return acceptValue(`${scheme.toLowerCase()}://${host.toLowerCase()}${rest}`);
 }
 
-/** Returns `url` without its scheme, `www.` and trailing slash. */
+/** Returns `url` for display: without its scheme, `www.` and trailing slash, and shortened if long. */
 export function formatUrl(url: string): string {
-  return url.replace(/^https?:\/\/(?:www\.)?/i, '').replace(/\/$/, '');
+  const characters = [...url.replace(/^https?:\/\/(?:www\.)?/i, '').replace(/\/$/, '')];
+  const ellipsis = characters.length > MAX_DISPLAY_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_DISPLAY_LENGTH).join('') + ellipsis;
 }

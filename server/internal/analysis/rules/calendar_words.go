@@ -102,12 +102,14 @@ var (
 	}
 )
 
-// valueStarts holds every word that a value can begin with, so the tokenizer tries its readers only there.
-var valueStarts = buildValueStarts()
+// These hold every word that a value can begin with, so the tokenizer tries its readers only there and at digits.
+var (
+	calendarStarts = buildCalendarStarts()
+	amountStarts   = newPhraseSet(`₩, \, krw, 일, 이, 삼, 사, 오, 육, 칠, 팔, 구, 십, 백, 천, 만`)
+)
 
-func buildValueStarts() *lexicon[struct{}] {
-	starts := newPhraseSet(`₩, \, krw, d-, the, end of, in, within, year, 연말, 월말, 말일, 주말, 이번 주말, 당일, 다음 날, 익일,
-		일, 이, 삼, 사, 오, 육, 칠, 팔, 구, 십, 백, 천, 만`)
+func buildCalendarStarts() *lexicon[struct{}] {
+	starts := newPhraseSet(`d-, the, end of, in, within, year, 연말, 월말, 말일, 주말, 이번 주말, 당일, 다음 날, 익일`)
 	for _, table := range []map[int]string{
 		relativeDayTable, weekOffsetTable, followingWeekTable, monthOffsetTable, yearOffsetTable, monthNameTable,
 		nativeMonthTable, namedHourTable, numberWordTable, dayCountTable,

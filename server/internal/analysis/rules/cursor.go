@@ -50,10 +50,11 @@ func (c *cursor) accept(options ...string) bool {
 // acceptAdjacent is accept without the optional space.
 func (c *cursor) acceptAdjacent(options ...string) bool {
 	for _, option := range options {
-		if !strings.HasPrefix(c.text[c.index:], option) {
+		// Comparing the last byte first rejects most options at once; the first byte of Hangul hardly varies.
+		end := c.index + len(option)
+		if end > len(c.text) || c.text[end-1] != option[len(option)-1] || c.text[c.index:end] != option {
 			continue
 		}
-		end := c.index + len(option)
 		if !isLatin(getRuneBefore(c.text, end)) || !isLatin(getRuneAt(c.text, end)) {
 			c.index = end
 			return true
@@ -71,7 +72,13 @@ func (c *cursor) isBefore(options ...string) bool {
 // isAfter reports whether the text before the cursor, less one space, ends with one of the options.
 func (c *cursor) isAfter(options ...string) bool {
 	preceding := strings.TrimSuffix(c.text[:c.index], " ")
+	if preceding == "" {
+		return false
+	}
 	for _, option := range options {
+		if preceding[len(preceding)-1] != option[len(option)-1] {
+			continue
+		}
 		remainder, hasSuffix := strings.CutSuffix(preceding, option)
 		if hasSuffix && (!isLatin(getRuneAt(option, 0)) || !isLatin(getRuneBefore(remainder, len(remainder)))) {
 			return true

@@ -98,7 +98,7 @@ func (d *document) fillRelativeDeadline(visitDate time.Time) {
 		startDate = anchor.date.lastDate
 	case anchor.cues.has(cueAnnouncement):
 		startDate = d.getChosenDate(roleAnnouncement)
-	case anchor.cues.has(cueReceipt|cueShipping) && (visitDate.IsZero() || d.shippingTermCount > d.venueTermCount):
+	case anchor.cues.has(cueReceipt|cueShipping) && (visitDate.IsZero() || d.shippingTermCount > d.venueTermCount+1):
 		// At a venue, "받으신 후" means the treatment, not a parcel.
 		startDate = d.getChosenDate(roleReceipt)
 	}

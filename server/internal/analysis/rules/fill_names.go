@@ -45,7 +45,7 @@ var brandPatterns = []namePattern{
 	newNamePattern("체험단|협찬|캠페인|기자단|팝업|초대|취재|보도자료", `^(?:[^:\]]{0,30}[:\]] ?|[\[>] ?)?((?:`+koreanName+` ){1,3}?)(?:[^ ]+ ){0,4}?(?:체험단|협찬|캠페인|기자단|팝업|초대|취재|보도자료)`),
 	newNamePattern("[", `^\[(`+koreanName+`)\] `),
 	newNamePattern(" at | from | the | all |with |for |our ", `\b(?:at|from|with|for|the|all|[Yy]our) (`+englishName+`)`),
-	newNamePattern(" ", `(?:^|, )([A-Z][\w&']+(?: [A-Z][\w&']+){1,3})[: ]`),
+	newNamePattern(" ", `(?:^|, )([A-Z][\w&']+(?: [A-Z][\w&']+){1,3})(?:[: \n]|$)`),
 	newNamePattern("안내|확인|소개|가이드|collab|terms|here", `^(?:\[[^\]]*\] ?)?(`+koreanName+`) .*(?:안내|확인|소개|가이드|collab|terms|here)`),
 }
 
@@ -99,12 +99,10 @@ func (d *document) findName(patterns []namePattern, mustBeProperNoun bool) (span
 // isProperNoun rejects a capture that starts with a greeting, a date or a whole word of the vocabulary.
 func (d *document) isProperNoun(name span) bool {
 	firstWord, _, _ := strings.Cut(d.text[name.start:name.end], " ")
-	_, _, isNonName := nonNames.match(firstWord, 0)
 	_, termEnd, isTerm := vocabulary.match(firstWord, 0)
-	_, isMonth := readPhrase(&cursor{text: firstWord}, monthNames)
-	_, isWeekday := readPhrase(&cursor{text: firstWord}, weekdays)
+	isCommonWord := nonNames.isPrefixOf(firstWord) || monthNames.isPrefixOf(firstWord) || weekdays.isPrefixOf(firstWord)
 	isInflectedTerm := isTerm && len(firstWord)-termEnd <= len("은")
-	return !isNonName && !isInflectedTerm && !isMonth && !isWeekday && !(&cursor{d.text, name.end}).isAfter("님", "까지", "은", "는", "을", "를", "에")
+	return !isCommonWord && !isInflectedTerm && !(&cursor{d.text, name.end}).isAfter("님", "까지", "은", "는", "을", "를", "에")
 }
 
 var businessSpeakerPattern = regexp.MustCompile(`^(.{2,}?) ?(?:사장님|매니저|마케팅|담당자|원장님|실장님|대표님|공식)`)

@@ -71,7 +71,9 @@ func (d *document) isDoubtfulVisit(date *dateToken) bool {
 
 // isOption reports whether date is one of several days on offer: "8/17, 8/18 중에", "June 3 or June 4".
 func (d *document) isOption(date *dateToken) bool {
-	for _, other := range date.sentence.dates {
+	dates := date.sentence.dates
+	index := slices.Index(dates, date)
+	for _, other := range dates[max(0, index-1):min(len(dates), index+2)] {
 		if other == date || other.isReplaced || other.firstDate.Equal(date.firstDate) {
 			continue
 		}

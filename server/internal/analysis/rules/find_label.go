@@ -23,6 +23,9 @@ const (
 	// maxLabelCost is the cost above which a term is unrelated to the value.
 	maxLabelCost = 24
 
+	// maxBonus bounds how much cheaper than its distance a term can be, so that far terms need no measuring.
+	maxBonus = 6
+
 	maxHeadingWordCount = 5
 )
 
@@ -67,7 +70,9 @@ func findLabel(target *value, peers, previousPeers []*value, getCost costFunctio
 		}
 	}
 	for _, t := range s.terms {
-		consider(t, measureDistance(t, target, peers))
+		if max(target.firstWord-t.lastWord, t.firstWord-target.lastWord) <= best.cost+maxBonus {
+			consider(t, measureDistance(t, target, peers))
+		}
 	}
 	if best.term == nil {
 		return labelMatch{}

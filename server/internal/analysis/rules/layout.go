@@ -29,10 +29,11 @@ var (
 		regexp.MustCompile(`^\[(?:[\d/.\-, ]{5,14})?` + clockPattern + `(?:, [\d/.\-]{5,10})?\] ?([^:]{1,40}):`),
 		regexp.MustCompile(`^\d{1,2}/\d{1,2}/\d{2,4}, ` + clockPattern + ` - ([^:]{1,40}):`),
 	}
-	dateDividerPattern   = regexp.MustCompile(`^(?:[-=]{3,}.*\d{4}.*[-=]{3,}|\d{4}년 \d{1,2}월 \d{1,2}일 .요일|저장한 날짜.*) ?$`)
-	addressHeaderPattern = regexp.MustCompile(`^(?:> ?)*(?:from|to|cc|보낸 ?사람|받는 ?사람|참조|발신|수신) ?:`)
-	dateHeaderPattern    = regexp.MustCompile(`^(?:> ?)*(?:date|날짜|일시) ?:`)
-	sentHeaderPattern    = regexp.MustCompile(`^(?:> ?)*(?:sent|(?:보낸|받은) ?(?:날짜|시간)|작성일|등록일 ?: ?\d{4}.*조회|발송 ?일시|posted on|last updated)`)
+	dateDividerPattern = regexp.MustCompile(`^(?:[-=]{3,}.*\d{4}.*[-=]{3,}|\d{4}년 \d{1,2}월 \d{1,2}일 .요일) ?$`)
+	addressHeaders     = newPhraseSet(`from :, to :, cc :, 보낸 사람 :, 받는 사람 :, 참조 :, 발신 :, 수신 :`)
+	// dateHeaders are mail headers only next to an address header; elsewhere they may give the visit.
+	dateHeaders = newPhraseSet(`date :, 날짜 :, 일시 :`)
+	sentHeaders = newPhraseSet(`sent :, 보낸 날짜, 보낸 시간, 받은 날짜, 받은 시간, 작성일 :, 발송 일시, 저장한 날짜, posted on, last updated`)
 
 	historyMarkers = []string{"original message", "원본 메시지", "원본 메일", "이전 메일", "님이 작성:", " wrote:"}
 	pageEndMarkers = newPhraseSet(`이런 캠페인, 추천 캠페인, 비슷한 캠페인, 다른 캠페인 보, 연관 캠페인, 인기 캠페인, 함께 보면, 함께 본,
@@ -50,18 +51,18 @@ func analyseLayout(text string) layout {
 	start := 0
 	for line := range strings.SplitSeq(string(lowered), "\n") {
 		head := line[:min(len(line), maxPrefixLength)]
-		_, _, isPageEnd := pageEndMarkers.match(strings.TrimLeft(head, "[<#·- "), 0)
-		isAfterPageEnd = isAfterPageEnd || isPageEnd && start > 0
+		content := strings.TrimLeft(head, "[<>#·- ")
+		isAfterPageEnd = isAfterPageEnd || start > 0 && pageEndMarkers.isPrefixOf(content)
 		isHistoryMarker := containsAny(head, historyMarkers)
 		isInHistory = isInHistory || isHistoryMarker
 		result.quotedLines[start] = isInHistory || strings.HasPrefix(line, ">")
 
-		isAddressHeader := addressHeaderPattern.MatchString(head)
-		isHeader := isAddressHeader || sentHeaderPattern.MatchString(head) || isAfterAddressHeader && dateHeaderPattern.MatchString(head)
+		isAddressHeader := addressHeaders.isPrefixOf(content)
+		isHeader := isAddressHeader || sentHeaders.isPrefixOf(content) || isAfterAddressHeader && dateHeaders.isPrefixOf(content)
 		isAfterAddressHeader = isAddressHeader || isAfterAddressHeader && (strings.HasPrefix(line, "subject") || strings.HasPrefix(line, "제목"))
 
 		maskedLength := 0
-		if isAfterPageEnd || isHistoryMarker || isHeader || isMenu(line) || dateDividerPattern.MatchString(head) {
+		if isAfterPageEnd || isHistoryMarker || isHeader || isMenu(line) || isDateDivider(head) {
 			maskedLength = len(line)
 		} else if match := matchChatPrefix(head); match != nil {
 			maskedLength = match[1]
@@ -74,7 +75,14 @@ func analyseLayout(text string) layout {
 	return result
 }
 
+func isDateDivider(head string) bool {
+	return (strings.HasPrefix(head, "20") || strings.HasPrefix(head, "---") || strings.HasPrefix(head, "===")) && dateDividerPattern.MatchString(head)
+}
+
 func matchChatPrefix(head string) []int {
+	if first := getRuneAt(head, 0); first != '[' && !isDigit(first) || !strings.Contains(head, ":") {
+		return nil
+	}
 	for _, pattern := range chatPrefixPatterns {
 		if match := pattern.FindStringSubmatchIndex(head); match != nil {
 			return match

@@ -85,6 +85,12 @@ func (root *lexicon[Value]) match(text string, start int) (value Value, end int,
 	return value, end, isFound
 }
 
+// isPrefixOf reports whether text starts with a listed phrase.
+func (root *lexicon[Value]) isPrefixOf(text string) bool {
+	_, _, isFound := root.match(text, 0)
+	return isFound
+}
+
 func isWholePhrase(text string, start, end int) bool {
 	first, size := utf8.DecodeRuneInString(text[start:])
 	previous := getRuneBefore(text, start)

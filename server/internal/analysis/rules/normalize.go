@@ -1,6 +1,7 @@
 package rules
 
 import (
+	"bytes"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -11,7 +12,7 @@ import (
 // span is a half-open range of byte offsets into the normalized text.
 type span struct{ start, end int }
 
-// normalizedText is the input in NFKC with LF line ends, single spaces and no emoji.
+// normalizedText is the input in NFKC with LF line ends, single spaces, and no emoji or blank lines.
 type normalizedText struct {
 	text string
 	// sourceRanges holds, for each byte of text, the code point range of the input that produced it.
@@ -35,26 +36,21 @@ func normalize(input string) normalizedText {
 	input = string([]rune(input)) // one U+FFFD per invalid byte, so code point offsets match []rune(input)
 	output := make([]byte, 0, len(input))
 	sourceRanges := make([]sourceRange, 0, len(input))
-	var segments norm.Iter
-	segments.InitString(norm.NFKC, input)
 
 	var sourceIndex int32
-	for !segments.Done() {
-		segmentStart := segments.Pos()
-		segment := segments.Next()
-		source := input[segmentStart:segments.Pos()]
+	for remainder := input; remainder != ""; {
+		source, segment := cutSegment(remainder)
+		remainder = remainder[len(source):]
 		current := sourceRange{sourceIndex, sourceIndex + int32(utf8.RuneCountInString(source))} //nolint:gosec // a segment has at most 32 code points
 		sourceIndex = current.end
 
-		if source == "\r" && strings.HasPrefix(input[segments.Pos():], "\n") {
-			continue
-		}
-		if isListNumber(source) {
-			segment = []byte{' '}
-		}
-		for _, character := range string(segment) {
+		for _, character := range segment {
 			character = simplifyRune(character)
-			if character == droppedRune || character == ' ' && endsWithWhitespace(output) {
+			if character == '\n' {
+				output = bytes.TrimSuffix(output, []byte{' '})
+				sourceRanges = sourceRanges[:len(output)]
+			}
+			if character == droppedRune || (character == ' ' || character == '\n') && endsWithWhitespace(output) {
 				continue
 			}
 			output = utf8.AppendRune(output, character)
@@ -65,6 +61,22 @@ func normalize(input string) normalizedText {
 	}
 	return normalizedText{text: string(output), sourceRanges: sourceRanges}
 }
+
+// cutSegment returns the first character of text with its combining marks, as written and in NFKC.
+func cutSegment(text string) (source, normalized string) {
+	first, size := utf8.DecodeRuneInString(text)
+	if isPlain(first) && isPlain(getRuneAt(text, size)) {
+		return text[:size], text[:size]
+	}
+	source = text[:max(size, norm.NFKC.NextBoundaryInString(text, true))]
+	if isListNumber(source) {
+		return source, " "
+	}
+	return source, norm.NFKC.String(source)
+}
+
+// isPlain reports whether character is in NFKC and never combines with the one before it.
+func isPlain(character rune) bool { return character < utf8.RuneSelf || isHangul(character) }
 
 func simplifyRune(character rune) rune {
 	if isHangul(character) || character == '\n' || character == '→' || character >= ' ' && character <= '~' {

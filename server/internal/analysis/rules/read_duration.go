@@ -10,7 +10,7 @@ const (
 // readDuration reads a time limit that counts from an event and returns its length in days:
 // "7일 이내", "일주일 안에", "(방문) 다음 날까지", "within 3 days", "5 days after".
 func readDuration(c *cursor) (int, bool) {
-	isAfterEvent := c.isAfter("후", "뒤", "부터", "기준", "+", "고", "고 나서")
+	start := *c
 	if c.accept("당일") {
 		return 0, c.isBefore("까지", "업로드", "안에", "내로")
 	}
@@ -29,7 +29,8 @@ func readDuration(c *cursor) (int, bool) {
 	case c.isBefore("after", "from") && !c.isBefore("from today", "from now"):
 		return dayCount, true
 	default:
-		// "방문하시고 20일까지" names a day of the month, while "방문 후 7일까지" counts days.
+		// "방문 후 7일까지" counts days, while "방문 후 20일까지" names a day of the month.
+		isAfterEvent := start.isAfter("후", "뒤", "부터", "기준", "+", "고 나서")
 		isCounted := isAfterEvent && !c.isBefore(durationSuffixes...) && (dayCount <= 2*daysPerWeek || !c.isAfter("일"))
 		return dayCount, isCounted && !c.isBefore("(", "에", "오전", "오후") || isAfterEvent && c.accept("뒤", "후")
 	}
@@ -37,10 +38,10 @@ func readDuration(c *cursor) (int, bool) {
 
 // readExtension reads the days that are added to a deadline: "3일 연장", "일주일 더", "(extended) by 3 days".
 func readExtension(c *cursor) (int, bool) {
-	hasPreposition := c.isAfter("by", "an extra", "another")
+	start := *c
 	dayCount, isRead := readDayCount(c)
 	c.accept("간", "만")
-	return dayCount, isRead && (hasPreposition || c.isBefore("연장", "더", "늦춰", "미뤄", "늘려", "extension", "extra"))
+	return dayCount, isRead && (start.isAfter("by", "an extra", "another") || c.isBefore("연장", "더", "늦춰", "미뤄", "늘려", "extension", "extra"))
 }
 
 // readDayCount reads "7일", "열흘", "2주", "48시간", "three days" and "a week".

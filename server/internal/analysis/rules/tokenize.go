@@ -2,83 +2,8 @@ package rules
 
 import (
 	"strings"
-	"time"
 	"unicode/utf8"
 )
-
-// position locates a token. word and clause count from the start of the text, so their differences are distances.
-type position struct {
-	span
-	firstWord, lastWord int
-	clause              int
-}
-
-// term is an occurrence of a vocabulary phrase.
-type term struct {
-	position
-	sentence *sentence
-	cues     cue
-	// isTopic marks a label that introduces the value after it: "마감:" or "후기는".
-	isTopic bool
-	// isPrecondition marks an event that another one follows: "방문 후", "after delivery".
-	isPrecondition bool
-	isNegated      bool
-	// isUsed is set once a value has taken the term as its label.
-	isUsed bool
-}
-
-// value is what all dates, times, durations and amounts have in common.
-type value struct {
-	position
-	sentence *sentence
-	// isReplaced marks the old half of a correction, and isReplacement the new half.
-	isReplaced, isReplacement bool
-}
-
-type dateToken struct {
-	value
-	datePhrase
-	// firstDate and lastDate are set by resolveDates; they are zero for an impossible date.
-	firstDate, lastDate time.Time
-	// isTopic marks a date that the sentence is about, as in "목요일은 마감이에요".
-	isTopic bool
-	// label is set by assignDateRoles.
-	label dateLabel
-}
-
-type timeToken struct {
-	value
-	clockTime
-}
-
-type durationToken struct {
-	value
-	dayCount int
-}
-
-type amountToken struct {
-	value
-	writtenAmount
-}
-
-type sentence struct {
-	span
-	previous, next *sentence
-	lineStart      int
-	isQuoted       bool
-	wordCount      int
-	// cues is the union of the cues of terms.
-	cues       cue
-	terms      []*term
-	dates      []*dateToken
-	times      []*timeToken
-	durations  []*durationToken
-	extensions []*durationToken
-	amounts    []*amountToken
-	urls       []span
-	phones     []span
-	hashtags   []span
-}
 
 // maxSentenceLength ends a sentence that has no punctuation. It bounds the search for each label,
 // which keeps the running time linear in the length of the text.
@@ -139,6 +64,8 @@ func (t *tokenizer) takePosition(start int) position {
 func (t *tokenizer) readLink() bool {
 	start := t.index
 	switch {
+	case t.text[start] >= utf8.RuneSelf || t.text[start] == ' ':
+		return false
 	case readURL(&t.cursor):
 		t.current.urls = append(t.current.urls, span{start, t.index})
 	case readPhoneNumber(&t.cursor):
@@ -153,25 +80,35 @@ func (t *tokenizer) readLink() bool {
 
 func (t *tokenizer) readValue() bool {
 	start, s := t.index, t.current
-	if !isDigit(t.peekRune()) {
-		if _, _, isFound := valueStarts.match(t.text, start); !isFound {
-			return false
-		}
+	isNumber := isDigit(t.peekRune())
+	if _, _, isFound := calendarStarts.match(t.text, start); !isFound && !isNumber {
+		_, _, isAmount := amountStarts.match(t.text, start)
+		return isAmount && t.readAmountToken()
 	}
-	takeValue := func() value { return value{position: t.takePosition(start), sentence: s} }
 
 	if dayCount, isRead := attempt(&t.cursor, readDuration); isRead {
-		s.durations = append(s.durations, &durationToken{value: takeValue(), dayCount: dayCount})
+		s.durations = append(s.durations, &durationToken{value: t.takeValue(start), dayCount: dayCount})
 	} else if dayCount, isRead := attempt(&t.cursor, readExtension); isRead {
-		s.extensions = append(s.extensions, &durationToken{value: takeValue(), dayCount: dayCount})
+		s.extensions = append(s.extensions, &durationToken{value: t.takeValue(start), dayCount: dayCount})
 	} else if phrase, isRead := attempt(&t.cursor, readDatePhrase); isRead {
-		s.dates = append(s.dates, &dateToken{value: takeValue(), datePhrase: phrase, isTopic: !phrase.hasTime && phrase.bound == onDate && t.isBefore("은 ", "는 ")})
+		s.dates = append(s.dates, &dateToken{value: t.takeValue(start), datePhrase: phrase, isTopic: !phrase.hasTime && phrase.bound == onDate && t.isBefore("은 ", "는 ")})
 	} else if clock, isRead := attempt(&t.cursor, readTime); isRead {
-		s.times = append(s.times, &timeToken{value: takeValue(), clockTime: clock})
-	} else if amount, isRead := attempt(&t.cursor, readAmount); isRead {
-		s.amounts = append(s.amounts, &amountToken{value: takeValue(), writtenAmount: amount})
+		s.times = append(s.times, &timeToken{value: t.takeValue(start), clockTime: clock})
 	}
-	return t.index > start
+	return t.index > start || t.readAmountToken()
+}
+
+func (t *tokenizer) readAmountToken() bool {
+	start := t.index
+	amount, isRead := attempt(&t.cursor, readAmount)
+	if isRead {
+		t.current.amounts = append(t.current.amounts, &amountToken{value: t.takeValue(start), writtenAmount: amount})
+	}
+	return isRead
+}
+
+func (t *tokenizer) takeValue(start int) value {
+	return value{position: t.takePosition(start), sentence: t.current}
 }
 
 func (t *tokenizer) readTerm() bool {

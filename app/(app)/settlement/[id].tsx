@@ -1,0 +1,1 @@
+export { EditSettlementScreen as default } from '@/components/settlements/editor/SettlementEditorScreen';

@@ -1,0 +1,1 @@
+export { NewSettlementScreen as default } from '@/components/settlements/editor/SettlementEditorScreen';

@@ -11,6 +11,7 @@ import { openDatabase } from '@/lib/native/database';
 import { dateTimePicker } from '@/lib/native/dateTimePicker';
 import { clipboard, createNetworkMonitor, foreground, haptics, links } from '@/lib/native/device';
 import { fileSharer } from '@/lib/native/fileSharer';
+import { incomingShares } from '@/lib/native/incomingShares';
 import { createPushGateway } from '@/lib/native/pushGateway';
 import { tokenStore } from '@/lib/native/tokenStore';
 import { createWidgetUpdater } from '@/lib/native/widgetUpdater';
@@ -39,6 +40,7 @@ async function createNativeServices(): Promise<Services> {
     widget,
     pushGateway: createPushGateway(t('reminders.title')),
     fileSharer,
+    incomingShares,
   });
 }
 

@@ -99,6 +99,17 @@ export interface FileSharer {
   deleteTemporaryFiles(): Promise<void>;
 }
 
+/** What another app shared. Only text can be analysed, so a file's content is never read. */
+export type IncomingShare = { type: 'text'; text: string } | { type: 'file' };
+
+export interface IncomingShares {
+  /** Returns the latest share until `clearShare` is called. */
+  readShare(): IncomingShare | null;
+  clearShare(): void;
+  /** Calls `listener` when a share may have reached the running app. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 /** Everything that an entry point hands to the app root. */
 export interface Dependencies {
   apiBaseUrl: string;
@@ -119,4 +130,5 @@ export interface Dependencies {
   widget: WidgetUpdater;
   pushGateway: PushGateway;
   fileSharer: FileSharer;
+  incomingShares: IncomingShares;
 }

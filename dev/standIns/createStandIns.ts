@@ -7,6 +7,7 @@ import { openBrowserDatabase } from './browserDatabase';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { clipboard, createLinkRecorder, foreground, haptics, network, tokenStore } from './browserDevice';
 import { createBrowserFileSharer } from './browserFileSharer';
+import { createFakeIncomingShares } from './fakeIncomingShares';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeWidgetUpdater } from './fakeWidgetUpdater';
 
@@ -31,5 +32,6 @@ export async function createStandIns(apiBaseUrl: string) {
     widget: createFakeWidgetUpdater(),
     pushGateway: createFakePushGateway(),
     fileSharer: createBrowserFileSharer(),
+    incomingShares: createFakeIncomingShares(window.duedamLaunchShare),
   } satisfies Dependencies;
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { InMemoryServer } from '@/dev/inMemoryServer/server';
 import { openInMemoryDatabase } from '@/dev/standIns/database';
+import { createFakeIncomingShares } from '@/dev/standIns/fakeIncomingShares';
 import { createFakePushGateway } from '@/dev/standIns/fakePushGateway';
 import { createFakeWidgetUpdater } from '@/dev/standIns/fakeWidgetUpdater';
 import type { Dependencies } from '@/lib/dependencies';
@@ -59,6 +60,7 @@ export async function createTestDependencies(options: TestDependencyOptions = {}
     widget: createFakeWidgetUpdater(),
     pushGateway: createFakePushGateway(),
     fileSharer: new FakeFileSharer(),
+    incomingShares: createFakeIncomingShares(),
   } satisfies Dependencies;
   return { ...dependencies, server };
 }

@@ -13,6 +13,7 @@ import { clipboard, createNetworkMonitor, foreground, haptics, links } from '@/l
 import { fileSharer } from '@/lib/native/fileSharer';
 import { incomingShares } from '@/lib/native/incomingShares';
 import { createPushGateway } from '@/lib/native/pushGateway';
+import { createSocialAuthorizer } from '@/lib/native/socialAuthorizer';
 import { tokenStore } from '@/lib/native/tokenStore';
 import { createWidgetUpdater } from '@/lib/native/widgetUpdater';
 import { createServices, type Services } from '@/lib/store/services';
@@ -40,6 +41,7 @@ async function createNativeServices(): Promise<Services> {
     widget,
     pushGateway: createPushGateway(t('reminders.title')),
     fileSharer,
+    socialAuthorizer: createSocialAuthorizer(),
     incomingShares,
   });
 }

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
+import type { Schemas } from './api/types';
 import type { DateString, TimeString } from './domain/dates';
 import type { Language } from './domain/records';
 import type { PushGateway } from './reminders/pushGateway';
@@ -110,6 +111,13 @@ export interface IncomingShares {
   subscribe(listener: () => void): Unsubscribe;
 }
 
+export interface SocialAuthorizer {
+  /** Shows the provider's sign-in page, with PKCE. Resolves to null when the user cancels. */
+  authorize(
+    request: Schemas['SocialAuthorizationRequest'],
+  ): Promise<{ code: string; codeVerifier: string } | null>;
+}
+
 /** Everything that an entry point hands to the app root. */
 export interface Dependencies {
   apiBaseUrl: string;
@@ -130,5 +138,6 @@ export interface Dependencies {
   widget: WidgetUpdater;
   pushGateway: PushGateway;
   fileSharer: FileSharer;
+  socialAuthorizer: SocialAuthorizer;
   incomingShares: IncomingShares;
 }

@@ -17,6 +17,7 @@ import { SPACING } from '@/lib/theme/metrics';
 
 import { CodeEntry } from './CodeEntry';
 import { RecipientEntry } from './RecipientEntry';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
 /** Keeps the button under the field above the keyboard too. */
 const KEYBOARD_CLEARANCE = 110;
@@ -83,6 +84,7 @@ export function SignInScreen(): ReactElement {
             <Text variant="caption" color="mutedText" align="center">
               {t('signIn.emailHint')}
             </Text>
+            <SocialSignInButtons />
           </>
         )}
       </KeyboardAwareScrollView>

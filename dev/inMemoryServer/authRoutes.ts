@@ -48,7 +48,7 @@ export class OneTimeCodes {
 }
 
 export function addAuthRoutes(server: InMemoryServer): void {
-  const { accounts, codes, mails } = server;
+  const { accounts, codes, mails, messages } = server;
 
   server.addRoute<RequestBody<'requestSignInCode'>>('POST /auth/code', ({ body }) => {
     if (!emailSchema.safeParse(body.email).success) {
@@ -81,5 +81,5 @@ export function addAuthRoutes(server: InMemoryServer): void {
     body: accounts.createSession(body.email),
   }));
 
-  server.addRoute('GET /dev/outbox', () => ({ status: 200, body: { mails, messages: [], pushes: [] } }));
+  server.addRoute('GET /dev/outbox', () => ({ status: 200, body: { mails, messages, pushes: [] } }));
 }

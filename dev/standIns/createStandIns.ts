@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { Dependencies } from '@/lib/dependencies';
+import { createSocialAuthorizer } from '@/lib/native/socialAuthorizer';
 
 import { openBrowserDatabase } from './browserDatabase';
 import { browserDateTimePicker } from './browserDateTimePicker';
@@ -10,6 +11,7 @@ import { createBrowserFileSharer } from './browserFileSharer';
 import { createFakeIncomingShares } from './fakeIncomingShares';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeWidgetUpdater } from './fakeWidgetUpdater';
+import { createTestProviderBrowser } from './testProviderBrowser';
 
 /** The inferred type keeps each stand-in's recorded calls and controls visible to tests. */
 export type StandIns = Awaited<ReturnType<typeof createStandIns>>;
@@ -33,5 +35,6 @@ export async function createStandIns(apiBaseUrl: string) {
     pushGateway: createFakePushGateway(),
     fileSharer: createBrowserFileSharer(),
     incomingShares: createFakeIncomingShares(window.duedamLaunchShare),
+    socialAuthorizer: createSocialAuthorizer(createTestProviderBrowser(apiBaseUrl)),
   } satisfies Dependencies;
 }

@@ -6,7 +6,7 @@ import { openInMemoryDatabase } from '@/dev/standIns/database';
 import { createFakeIncomingShares } from '@/dev/standIns/fakeIncomingShares';
 import { createFakePushGateway } from '@/dev/standIns/fakePushGateway';
 import { createFakeWidgetUpdater } from '@/dev/standIns/fakeWidgetUpdater';
-import type { Dependencies } from '@/lib/dependencies';
+import type { Dependencies, SocialAuthorizer } from '@/lib/dependencies';
 
 import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { FakeClock, FakeForeground, FakeNetwork, InMemoryStorage, InMemoryTokenStore } from './fakeDevice';
@@ -61,6 +61,7 @@ export async function createTestDependencies(options: TestDependencyOptions = {}
     pushGateway: createFakePushGateway(),
     fileSharer: new FakeFileSharer(),
     incomingShares: createFakeIncomingShares(),
+    socialAuthorizer: { authorize: jest.fn<ReturnType<SocialAuthorizer['authorize']>, []>(async () => null) },
   } satisfies Dependencies;
   return { ...dependencies, server };
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@/lib/api/apiError';
+import { SocialAuthorizationError } from '@/lib/api/socialSignIn';
 
 import type { MessageKey } from './translator';
 
@@ -17,6 +18,12 @@ const REQUEST_MESSAGE_KEYS: Record<string, MessageKey> = {
   message_not_sent: 'summary.messageNotSent',
   messaging_unavailable: 'summary.unavailable',
   invalid_phone: 'form.phoneNotMobile',
+  email_not_verified: 'social.emailNotVerified',
+  invalid_grant: 'social.failed',
+  invalid_identity_token: 'social.failed',
+  invalid_nonce: 'social.failed',
+  provider_unavailable: 'social.unavailable',
+  unknown_provider: 'social.unavailable',
   rate_limited: 'signIn.rateLimited',
 };
 
@@ -27,6 +34,7 @@ export function getRejectionMessageKey(code: string): MessageKey {
 
 /** Returns the message for a failed API call. */
 export function getRequestErrorKey(error: unknown): MessageKey {
+  if (error instanceof SocialAuthorizationError) return 'social.failed';
   if (!(error instanceof ApiError)) return 'common.saveFailed';
   return REQUEST_MESSAGE_KEYS[error.code ?? ''] ?? 'common.requestFailed';
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -10,8 +10,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { joinDetails } from '@/lib/i18n/labels';
 import { MIN_TOUCH_SIZE, PAGE_PADDING, SPACING } from '@/lib/theme/metrics';
 
-/** Shown above the tabs while the app is offline or the last sync failed. */
-export function SyncBanner(): ReactElement | null {
+/** Shown while the app is offline or the last sync failed. */
+export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslator();
   const palette = usePalette();
   const isOnline = useSyncState((sync) => sync.isOnline);
@@ -26,7 +26,10 @@ export function SyncBanner(): ReactElement | null {
     pendingCount > 0 ? t('sync.pendingCount', { count: pendingCount }) : !isOnline && t('sync.offlineHint'),
   );
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: palette.tones[tone].container }]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: palette.tones[tone].container }, style]}
+    >
       <Icon name={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'} size={16} color={tone} />
       <Text variant="label" color={tone} maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}

@@ -35,7 +35,7 @@ export function UrlField<Values extends FieldValues, Output>(
   return (
     <ControlledTextField
       {...props}
-      placeholder={props.placeholder ?? t('campaignForm.urlPlaceholder')}
+      placeholder={props.placeholder ?? t('campaignForm.placeholder_url')}
       keyboardType="url"
       autoCapitalize="none"
       autoCorrect={false}

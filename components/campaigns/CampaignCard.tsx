@@ -12,17 +12,12 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
-import { getCampaignAlert, type CampaignAlert } from '@/lib/domain/campaignAlert';
+import { getCampaignAlert } from '@/lib/domain/campaignAlert';
 import { planCancellation } from '@/lib/domain/campaignSteps';
-import type { DateString } from '@/lib/domain/dates';
 import type { Campaign, CampaignKind } from '@/lib/domain/records';
-import { formatVisitWindow } from '@/lib/i18n/eventLabels';
-import { formatDDay } from '@/lib/i18n/formatters';
+import { formatVisitWindow, getAlertBadge } from '@/lib/i18n/eventLabels';
 import { getPlatformListLabel, joinDetails } from '@/lib/i18n/labels';
-import type { Translate } from '@/lib/i18n/translator';
-import { getEventTone } from '@/lib/theme/eventAppearance';
 import { SPACING } from '@/lib/theme/metrics';
-import type { Tone } from '@/lib/theme/palette';
 
 import { CampaignProgress } from './CampaignProgress';
 
@@ -32,24 +27,6 @@ const KIND_ICONS: Record<CampaignKind, IconName> = {
   visit: 'storefront-outline',
   article: 'newspaper-variant-outline',
 };
-
-function getAlertBadge(t: Translate, alert: CampaignAlert, today: DateString): { label: string; tone: Tone } {
-  switch (alert.type) {
-    case 'event':
-      return {
-        label: `${t(`eventType.${alert.eventType}`)} ${formatDDay(alert.date, today)}`,
-        tone: getEventTone(alert.eventType, alert.isOverdue),
-      };
-    case 'needsBooking':
-      return { label: t('agenda.needsBooking'), tone: 'visit' };
-    case 'needsDate':
-      return { label: t('agenda.needsDate'), tone: 'neutral' };
-    case 'awaitingPayment':
-      return { label: t('campaignList.awaitingPayment'), tone: 'payment' };
-    case 'latePayment':
-      return { label: t('campaignList.latePayment'), tone: 'danger' };
-  }
-}
 
 export const CampaignCard = memo(function CampaignCard({ campaign }: { campaign: Campaign }): ReactElement {
   const translator = useTranslator();

@@ -1,18 +1,19 @@
 import isEqual from 'fast-deep-equal';
 
-import { addDays, getSeoulDate, toInstant, type DateString, type TimeString } from './dates';
+import { addDays, getSeoulDate, getSeoulTime, toInstant, type DateString, type TimeString } from './dates';
 import { DEFAULT_FIELDS } from './defaults';
 import { MAX_AMOUNT, MAX_DATE } from './limits';
 import { findPlatformPost } from './platformPosts';
 import { getPlatformPostId } from './recordIds';
-import type {
-  Campaign,
-  CampaignFields,
-  Edit,
-  Platform,
-  PlatformPostFields,
-  RecordSet,
-  Settlement,
+import {
+  PLATFORMS,
+  type Campaign,
+  type CampaignFields,
+  type Edit,
+  type Platform,
+  type PlatformPostFields,
+  type RecordSet,
+  type Settlement,
 } from './records';
 import { isSettlementPaid, listCampaignSettlements } from './settlements';
 import type { Visit } from './visitConflicts';
@@ -55,6 +56,17 @@ export function createVisit(date: DateString | null, time: TimeString | null): V
   return { visitAt: toInstant(date, time ?? undefined), visitAllDay: time === null };
 }
 
+/** The inverse of `createVisit`. */
+export function splitVisit({ visitAt, visitAllDay }: Visit): {
+  visitDate: DateString | null;
+  visitTime: TimeString | null;
+} {
+  return {
+    visitDate: visitAt && getSeoulDate(visitAt),
+    visitTime: visitAt && !visitAllDay ? getSeoulTime(visitAt) : null,
+  };
+}
+
 /** Returns the day `offsetDays` after the visit or delivery, or null when either is unknown. */
 export function getRelativeDeadline(
   startDate: DateString | null,
@@ -82,17 +94,24 @@ export function pickChangedFields<Values extends object>(
   return Object.fromEntries(entries) as Partial<Values>;
 }
 
+export function getOwnDeadlines(records: RecordSet, campaignId: string): DeadlinesByPlatform {
+  return Object.fromEntries(
+    PLATFORMS.map((platform) => [
+      platform,
+      findPlatformPost(records, campaignId, platform)?.deadline ?? null,
+    ]),
+  );
+}
+
 export function planPlatformDeadlines(
   records: RecordSet,
   campaignId: string,
   deadlines: DeadlinesByPlatform,
 ): Edit[] {
-  return (Object.entries(deadlines) as [Platform, DateString | null][])
-    .filter(
-      ([platform, deadline]) =>
-        deadline !== (findPlatformPost(records, campaignId, platform)?.deadline ?? null),
-    )
-    .map(([platform, deadline]) => createPlatformPostEdit(campaignId, platform, { deadline }));
+  const changes = pickChangedFields(getOwnDeadlines(records, campaignId), deadlines);
+  return PLATFORMS.filter((platform) => platform in changes).map((platform) =>
+    createPlatformPostEdit(campaignId, platform, { deadline: changes[platform] }),
+  );
 }
 
 export function planNewCampaign(records: RecordSet, newCampaign: NewCampaign): Edit[] {
@@ -151,6 +170,11 @@ export function getFeeChangeOffer(
 export function planBooking(campaign: Campaign, date: DateString, time: TimeString | null): Edit[] {
   const deadline = getRelativeDeadline(date, campaign.deadlineOffsetDays);
   return [createCampaignEdit(campaign.id, { ...createVisit(date, time), ...(deadline && { deadline }) })];
+}
+
+/** A deadline chosen by hand replaces the relative rule, which would otherwise overwrite it later. */
+export function planFixedDeadline(campaign: Campaign, deadline: DateString): Edit[] {
+  return [createCampaignEdit(campaign.id, { deadline, deadlineOffsetDays: null })];
 }
 
 /** Returns the terms that repeat in another round of a campaign: no date, progress, post or link. */

@@ -1,7 +1,14 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { createVisit, pickChangedFields, type DeadlinesByPlatform } from './campaignEdits';
-import { getSeoulDate, getSeoulTime } from './dates';
+import {
+  createVisit,
+  getRelativeDeadline,
+  pickChangedFields,
+  splitVisit,
+  type DeadlinesByPlatform,
+} from './campaignEdits';
+import type { DateString } from './dates';
 import { DEFAULT_FIELDS } from './defaults';
 import {
   amountSchema,
@@ -88,8 +95,7 @@ export function createCampaignFormValues(
     brand: fields.brand ?? '',
     agency: fields.agency ?? '',
     selectedDate: fields.selectedDate,
-    visitDate: fields.visitAt && getSeoulDate(fields.visitAt),
-    visitTime: fields.visitAt && !fields.visitAllDay ? getSeoulTime(fields.visitAt) : null,
+    ...splitVisit(fields),
     visitWindowStart: fields.visitWindowStart,
     visitWindowEnd: fields.visitWindowEnd,
     deadline: fields.deadline,
@@ -123,4 +129,14 @@ export function getCampaignFormChanges(
     fields: pickChangedFields(baseline?.fields ?? {}, output.fields),
     platformDeadlines: pickChangedFields(initialValues.platformDeadlines, output.platformDeadlines),
   };
+}
+
+/** Returns the deadline that the form's visit and number of days give, or null without both. */
+export function getFormRelativeDeadline(values: CampaignFormValues): DateString | null {
+  const offsetDays = optionalDayCountSchema.safeParse(values.deadlineOffsetDays).data ?? null;
+  return getRelativeDeadline(values.visitDate, offsetDays);
+}
+
+export function hasFormFieldChanged(original: CampaignFields, current: CampaignFields): boolean {
+  return !isEqual(createCampaignFormValues(original), createCampaignFormValues(current));
 }

@@ -1,7 +1,12 @@
 import { EVENT_CATEGORIES, getEventCategory } from '@/lib/domain/calendarMonth';
+import type { CampaignAlert } from '@/lib/domain/campaignAlert';
+import type { DateString } from '@/lib/domain/dates';
 import type { CampaignEvent, ScheduleEvent } from '@/lib/domain/events';
 import type { Campaign } from '@/lib/domain/records';
+import { getEventTone } from '@/lib/theme/eventAppearance';
+import type { Tone } from '@/lib/theme/palette';
 
+import { formatDDay } from './formatters';
 import { getPlatformListLabel, joinDetails } from './labels';
 import type { Translate, Translator } from './translator';
 
@@ -63,5 +68,27 @@ export function formatEventDetail(translator: Translator, event: ScheduleEvent, 
         formatCampaignEvent(translator, event, date),
         event.campaign.status === 'applied' && t('agenda.notSelectedYet'),
       );
+  }
+}
+
+export function getAlertBadge(
+  t: Translate,
+  alert: CampaignAlert,
+  today: DateString,
+): { label: string; tone: Tone } {
+  switch (alert.type) {
+    case 'event':
+      return {
+        label: `${t(`eventType.${alert.eventType}`)} ${formatDDay(alert.date, today)}`,
+        tone: getEventTone(alert.eventType, alert.isOverdue),
+      };
+    case 'needsBooking':
+      return { label: t('agenda.needsBooking'), tone: 'visit' };
+    case 'needsDate':
+      return { label: t('agenda.needsDate'), tone: 'neutral' };
+    case 'awaitingPayment':
+      return { label: t('campaignList.awaitingPayment'), tone: 'payment' };
+    case 'latePayment':
+      return { label: t('campaignList.latePayment'), tone: 'danger' };
   }
 }

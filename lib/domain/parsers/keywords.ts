@@ -7,3 +7,8 @@ import { cleanSingleLineText } from './text';
 export function parseKeywords(text: string): string[] {
   return [...new Set(text.split(/[,，、#＃\r\n]/).map(cleanSingleLineText))].filter(Boolean);
 }
+
+/** A hashtag ends at the first space, so the spaces inside a keyword are removed. */
+export function formatHashtags(keywords: readonly string[]): string {
+  return [...new Set(keywords.map((keyword) => `#${keyword.replace(/\s/g, '')}`))].join(' ');
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
+import { DateField, TimeField } from '@/components/ui/form/PickerField';
+import { Sheet } from '@/components/ui/layout/Sheet';
+import { Notice } from '@/components/ui/Notice';
+import { useRecords } from '@/hooks/useRecords';
+import { useSaveEdits } from '@/hooks/useSaveEdits';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import { createVisit, getRelativeDeadline, planBooking, splitVisit } from '@/lib/domain/campaignEdits';
+import type { DateString } from '@/lib/domain/dates';
+import { listPlatformDeadlines } from '@/lib/domain/platformPosts';
+import type { Campaign } from '@/lib/domain/records';
+import { isDeadlineBeforeVisit, isOutsideVisitWindow } from '@/lib/domain/scheduleWarnings';
+import { formatVisitConflicts } from '@/lib/i18n/campaignLabels';
+import { listVisitShortcuts } from '@/lib/i18n/dateShortcuts';
+import { formatVisitWindow } from '@/lib/i18n/eventLabels';
+
+export function BookingSheet({
+  campaign,
+  onDismiss,
+}: {
+  campaign: Campaign;
+  onDismiss(): void;
+}): ReactElement {
+  const translator = useTranslator();
+  const { t, formatDate } = translator;
+  const records = useRecords();
+  const today = useToday();
+  const saveEdits = useSaveEdits();
+  const [date, setDate] = useState(splitVisit(campaign).visitDate);
+  const [time, setTime] = useState(splitVisit(campaign).visitTime);
+
+  const relativeDeadline = getRelativeDeadline(date, campaign.deadlineOffsetDays);
+  const deadline = relativeDeadline ?? campaign.deadline;
+  const deadlines =
+    campaign.platforms.length === 0
+      ? [{ deadline }]
+      : listPlatformDeadlines(records, { ...campaign, deadline });
+  const hasEarlierDeadline = deadlines.some((entry) => isDeadlineBeforeVisit(entry.deadline, date));
+  const { visitWindowStart } = campaign;
+
+  async function saveBooking(visitDate: DateString): Promise<void> {
+    const message = relativeDeadline
+      ? t('campaignDetail.bookedWithDeadline', { date: formatDate(relativeDeadline) })
+      : t('campaignDetail.booked');
+    if (await saveEdits(planBooking(campaign, visitDate, time), { message, canUndo: true })) onDismiss();
+  }
+
+  return (
+    <Sheet
+      title={t(campaign.visitAt === null ? 'campaignDetail.bookVisit' : 'campaignDetail.rebookVisit')}
+      message={formatVisitWindow(translator, campaign) ?? undefined}
+      onDismiss={onDismiss}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={date === null}
+          onPress={() => date && saveBooking(date)}
+        />
+      }
+    >
+      <RowsCard>
+        <DateField
+          label={t('campaignField.visitDate')}
+          labelTone="visit"
+          value={date}
+          onChange={setDate}
+          initialValue={visitWindowStart && visitWindowStart > today ? visitWindowStart : today}
+          shortcuts={listVisitShortcuts(t, today).filter(
+            ({ value }) => !isOutsideVisitWindow(campaign, value),
+          )}
+          warning={isOutsideVisitWindow(campaign, date) ? t('campaignDetail.outsideWindow') : undefined}
+          isRequired
+        />
+        <TimeField
+          label={t('campaignField.visitTime')}
+          labelTone="visit"
+          value={time}
+          onChange={setTime}
+          placeholder={t('campaignForm.allDay')}
+          warning={formatVisitConflicts(translator, records, { id: campaign.id, ...createVisit(date, time) })}
+        />
+      </RowsCard>
+      {relativeDeadline && (
+        <Notice
+          severity="info"
+          icon="calendar-check-outline"
+          message={t('stepper.resultingDeadline', { date: formatDate(relativeDeadline) })}
+        />
+      )}
+      {hasEarlierDeadline && <Notice severity="warning" message={t('campaignForm.deadlineBeforeVisit')} />}
+    </Sheet>
+  );
+}

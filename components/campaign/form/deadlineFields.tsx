@@ -1,0 +1,120 @@
+import { Fragment, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Divider } from '@/components/ui/Card';
+import { ControlledDateField, ControlledTextField } from '@/components/ui/form/ControlledFields';
+import { Text } from '@/components/ui/Text';
+import type { CampaignForm, CampaignFormMethods } from '@/hooks/useCampaignForm';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import { createVisit } from '@/lib/domain/campaignEdits';
+import { getFormRelativeDeadline } from '@/lib/domain/campaignFormSchema';
+import type { DateString } from '@/lib/domain/dates';
+import { isDeadlineBeforeVisit } from '@/lib/domain/scheduleWarnings';
+import { hasVenueVisit } from '@/lib/domain/status';
+import { listDeadlineShortcuts } from '@/lib/i18n/dateShortcuts';
+import { getPlatformLabel } from '@/lib/i18n/labels';
+
+import { CampaignDateField } from './dateFields';
+
+/** Called when the user changes the visit or the number of days. */
+export function fillRelativeDeadline({ getValues, setValue }: CampaignFormMethods): void {
+  const deadline = getFormRelativeDeadline(getValues());
+  if (deadline !== null) setValue('deadline', deadline, { shouldDirty: true });
+}
+
+function useHasVenueVisit({ control }: CampaignFormMethods): boolean {
+  const [kind, visitDate, visitWindowStart, visitWindowEnd] = useWatch({
+    control,
+    name: ['kind', 'visitDate', 'visitWindowStart', 'visitWindowEnd'],
+  });
+  return hasVenueVisit({ kind, visitWindowStart, visitWindowEnd, ...createVisit(visitDate, null) });
+}
+
+export function DeadlineField({ form }: { form: CampaignForm }): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const { control, getValues, setValue } = form.methods;
+  const [visitDate, deadline, offsetText] = useWatch({
+    control,
+    name: ['visitDate', 'deadline', 'deadlineOffsetDays'],
+  });
+  const pendingLabel = t(
+    useHasVenueVisit(form.methods) ? 'campaignForm.setAfterVisit' : 'campaignForm.setAfterDelivery',
+  );
+  const isPending = offsetText !== '' && visitDate === null;
+
+  /** A date chosen by hand replaces the rule, which would otherwise overwrite it later. */
+  function clearContradictedOffset(newDeadline: DateString | null): void {
+    if (newDeadline !== getFormRelativeDeadline(getValues())) {
+      setValue('deadlineOffsetDays', '', { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  return (
+    <CampaignDateField
+      form={form}
+      name="deadline"
+      labelTone="deadline"
+      initialValue={visitDate ?? undefined}
+      placeholder={isPending ? pendingLabel : undefined}
+      shortcuts={isPending ? [] : listDeadlineShortcuts(t, today, visitDate)}
+      warning={isDeadlineBeforeVisit(deadline, visitDate) ? t('campaignForm.deadlineBeforeVisit') : undefined}
+      onChange={clearContradictedOffset}
+    />
+  );
+}
+
+export function DeadlineOffsetField({ form }: { form: CampaignForm }): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <ControlledTextField
+      control={form.methods.control}
+      name="deadlineOffsetDays"
+      label={t(
+        useHasVenueVisit(form.methods)
+          ? 'campaignField.offsetAfterVisit'
+          : 'campaignField.offsetAfterDelivery',
+      )}
+      labelTone="deadline"
+      layout="inline"
+      keyboardType="number-pad"
+      placeholder="–"
+      trailing={<Text color="mutedText">{t('campaignForm.dayUnit')}</Text>}
+      onChangeText={() => fillRelativeDeadline(form.methods)}
+    />
+  );
+}
+
+export function PlatformDeadlineFields({ form }: { form: CampaignForm }): ReactElement {
+  const { t } = useTranslator();
+  const { control } = form.methods;
+  const [platforms, otherPlatformName, deadlines, deadline, visitDate] = useWatch({
+    control,
+    name: ['platforms', 'otherPlatformName', 'platformDeadlines', 'deadline', 'visitDate'],
+  });
+  return (
+    <>
+      {platforms.map((platform, index) => (
+        <Fragment key={platform}>
+          {index > 0 && <Divider />}
+          <ControlledDateField
+            control={control}
+            name={`platformDeadlines.${platform}`}
+            label={t('campaignField.platformDeadline', {
+              platform: getPlatformLabel(t, { platforms, otherPlatformName }, platform),
+            })}
+            labelTone="deadline"
+            initialValue={deadline ?? undefined}
+            placeholder={t('campaignForm.sameAsDeadline')}
+            warning={
+              isDeadlineBeforeVisit(deadlines[platform], visitDate)
+                ? t('campaignForm.deadlineBeforeVisit')
+                : undefined
+            }
+          />
+        </Fragment>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ControlledTimeField } from '@/components/ui/form/ControlledFields';
+import type { CampaignForm } from '@/hooks/useCampaignForm';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import { createVisit } from '@/lib/domain/campaignEdits';
+import { isOutsideVisitWindow } from '@/lib/domain/scheduleWarnings';
+import { formatVisitConflicts } from '@/lib/i18n/campaignLabels';
+import { listVisitShortcuts } from '@/lib/i18n/dateShortcuts';
+
+import { CampaignDateField } from './dateFields';
+import { fillRelativeDeadline } from './deadlineFields';
+
+export function VisitDateField({ form }: { form: CampaignForm }): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const [visitDate, visitWindowStart, visitWindowEnd] = useWatch({
+    control: form.methods.control,
+    name: ['visitDate', 'visitWindowStart', 'visitWindowEnd'],
+  });
+  const isOutsideWindow = isOutsideVisitWindow({ visitWindowStart, visitWindowEnd }, visitDate);
+  const hasWindow = visitWindowStart !== null || visitWindowEnd !== null;
+  return (
+    <CampaignDateField
+      form={form}
+      name="visitDate"
+      labelTone="visit"
+      placeholder={hasWindow ? t('agenda.needsBooking') : undefined}
+      shortcuts={listVisitShortcuts(t, today)}
+      warning={isOutsideWindow ? t('campaignDetail.outsideWindow') : undefined}
+      onChange={() => fillRelativeDeadline(form.methods)}
+    />
+  );
+}
+
+export function VisitTimeField({ form }: { form: CampaignForm }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const { control } = form.methods;
+  const [date, time] = useWatch({ control, name: ['visitDate', 'visitTime'] });
+  const conflicts = formatVisitConflicts(translator, useRecords(), {
+    id: form.campaignId,
+    ...createVisit(date, time),
+  });
+  return (
+    <ControlledTimeField
+      control={control}
+      name="visitTime"
+      label={t('campaignField.visitTime')}
+      labelTone="visit"
+      placeholder={t('campaignForm.allDay')}
+      warning={conflicts}
+    />
+  );
+}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { PressableProps } from 'react-native';
 
+import { useStepperSheet } from './useStepperSheet';
 import { useTranslator } from './useTranslator';
 
 type RowActions = Pick<
@@ -11,7 +12,7 @@ type RowActions = Pick<
 /** A tap on a campaign's row opens the campaign. A long press or the screen-reader action opens its stepper. */
 export function useCampaignRowActions(): (campaignId: string) => RowActions {
   const { t } = useTranslator();
-  const openStepperSheet = (campaignId: string): void => router.push(`/campaign/${campaignId}`);
+  const openStepperSheet = useStepperSheet();
   return (campaignId) => ({
     onPress: () => router.push(`/campaign/${campaignId}`),
     onLongPress: () => openStepperSheet(campaignId),

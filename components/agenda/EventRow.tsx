@@ -43,7 +43,8 @@ export const EventRow = memo(function EventRow({
   const isOverdue = isEventOverdue(event, today);
 
   function getActions() {
-    if (event.type === 'weddingTask') return { onPress: () => router.push('/wedding') };
+    if (event.type === 'weddingTask')
+      return { onPress: () => router.push(`/wedding/item/${event.weddingItem.id}`) };
     if (event.type === 'payment') return { onPress: () => router.push(`/settlement/${event.settlement.id}`) };
     return getCampaignRowActions(event.campaign.id);
   }

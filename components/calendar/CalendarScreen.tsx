@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,14 +29,15 @@ import { MonthCard } from './MonthCard';
 /** The selection follows today until the user picks a day or the route's `date` parameter names one. */
 function useSelectedDate(today: DateString): [DateString, (date: DateString) => void] {
   const { date: dateParameter } = useLocalSearchParams<{ date?: string }>();
+  const navigation = useNavigation<NavigationProp<{ calendar: { date?: string } }>>();
   const linkedDate = dateParameter && isValidDate(dateParameter) ? dateParameter : null;
   const [pickedDate, setPickedDate] = useState<DateString | null>(null);
   if (linkedDate !== null && linkedDate !== pickedDate) setPickedDate(linkedDate);
 
   // A parameter that stayed would override every later selection.
   useEffect(() => {
-    if (linkedDate !== null) router.setParams({ date: undefined });
-  }, [linkedDate]);
+    if (linkedDate !== null) navigation.setParams({ date: undefined });
+  }, [linkedDate, navigation]);
 
   return [pickedDate ?? today, setPickedDate];
 }

@@ -98,7 +98,7 @@ export const DayCell = memo(function DayCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: 54, alignItems: 'center', gap: 2 },
+  cell: { flex: 1, minHeight: 50, alignItems: 'center', gap: 2 },
   circle: {
     width: 32,
     height: 32,

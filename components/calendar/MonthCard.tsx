@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   week: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
   weekdays: { paddingVertical: SPACING.sm },
   weekday: { flex: 1 },
-  grid: { paddingBottom: SPACING.sm },
+  grid: { paddingBottom: SPACING.xs },
 });

@@ -61,6 +61,7 @@ export const CampaignCard = memo(function CampaignCard({ campaign }: { campaign:
           title={campaign.title}
           titleColor={campaign.status === 'cancelled' ? 'mutedText' : 'text'}
           detail={detail ?? undefined}
+          maxDetailLines={2}
           icon={KIND_ICONS[campaign.kind]}
           tone={badge?.tone}
           trailing={badge && <Badge {...badge} />}

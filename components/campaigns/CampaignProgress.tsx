@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/hooks/usePalette';
+import { useStepperSheet } from '@/hooks/useStepperSheet';
 import { useTranslator } from '@/hooks/useTranslator';
 import { CAMPAIGN_STEPS, type Campaign } from '@/lib/domain/records';
 import { hasReachedStep, hasVenueVisit } from '@/lib/domain/status';
@@ -26,7 +26,7 @@ function formatReward({ t, formatAmount }: Translator, campaign: Campaign): stri
 export function CampaignProgress({ campaign }: { campaign: Campaign }): ReactElement {
   const translator = useTranslator();
   const palette = usePalette();
-  const openStepperSheet = (campaignId: string): void => router.push(`/campaign/${campaignId}`);
+  const openStepperSheet = useStepperSheet();
   const statusLabel = getStatusLabel(translator.t, campaign, campaign.status);
   const reward = formatReward(translator, campaign);
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -60,7 +60,7 @@ function CampaignCardList(screenProps: ScreenProps): ReactElement {
   const [pickedStatus, setPickedStatus] = useState<StatusFilter | null>(null);
   const [kind, setKind] = useState<CampaignKind | null>(null);
 
-  const query = useDeferredValue(typedQuery.trim());
+  const query = typedQuery.trim();
   // Until the user picks a status, browsing shows the active campaigns and searching covers all of them.
   const status = pickedStatus ?? (query === '' ? 'active' : 'all');
   const filter = useMemo(() => ({ query, status, kind }), [query, status, kind]);

@@ -45,6 +45,7 @@ export const UndatedCampaignRow = memo(function UndatedCampaignRow({
           {...actions}
           title={title}
           detail={joinDetails(getStatusLabel(translator.t, campaign, status), brand)}
+          maxDetailLines={2}
           icon="calendar-question-outline"
           hasChevron
         />

@@ -12,6 +12,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' 
   title: string;
   titleColor?: ContentColor;
   detail?: string;
+  /** For a detail that holds the user's own text. */
+  maxDetailLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Display-only content at the end of the row, such as a badge or an amount. */
@@ -26,6 +28,7 @@ export function ListRow({
   title,
   titleColor,
   detail,
+  maxDetailLines,
   icon,
   tone = 'neutral',
   trailing,
@@ -47,7 +50,7 @@ export function ListRow({
           {title}
         </Text>
         {!!detail && (
-          <Text variant="caption" color="mutedText">
+          <Text variant="caption" color="mutedText" numberOfLines={maxDetailLines}>
             {detail}
           </Text>
         )}

@@ -130,7 +130,7 @@ export const home = defineMessages({
     inDays: '%{count}일 후',
     nextEvent: '다음 일정',
     freeWeekTitle: '앞으로 7일은 여유로워요',
-    freeWeekMessage: '방문일이나 마감일을 넣으면 여기에 모아 드려요.',
+    freeWeekMessage: '방문일이나 마감일을 넣으면\n여기에 모아 드려요.',
     needsBooking: '예약이 필요해요',
     unconfirmedVisits: '다녀오셨나요?',
     needsDate: '날짜가 필요해요',

@@ -25,7 +25,7 @@ export const campaignList = defineMessages({
     productValue: '제품 %{amount}',
     serviceValue: '서비스 %{amount}',
     noResultTitle: '검색 결과가 없어요',
-    noResultMessage: '제목, 브랜드, 대행사 이름으로 찾아보세요. ㅋㅍ처럼 초성만 써도 돼요.',
+    noResultMessage: '제목, 브랜드, 대행사 이름으로 찾아보세요.\nㅋㅍ처럼 초성만 써도 돼요.',
     noActiveTitle: '진행 중인 캠페인이 없어요',
     noMatchTitle: '조건에 맞는 캠페인이 없어요',
     showAll: '전체 캠페인 보기',

@@ -35,6 +35,9 @@ export const haptics: Haptics = {
 };
 
 export const links: LinkOpener = {
-  openUrl: async (url) => void (await Linking.openURL(url)),
+  async openUrl(url) {
+    if (!/^(https?|tel):/i.test(url)) throw new Error('url must use http, https or tel');
+    await Linking.openURL(url);
+  },
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { FieldMessage } from '@/components/ui/form/FieldMessage';
+import { ListRow } from '@/components/ui/ListRow';
+import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { useTranslator } from '@/hooks/useTranslator';
+import { createDataCopyUrl } from '@/lib/api/dataCopy';
+
+export function DataCopyRow(): ReactElement {
+  const { t } = useTranslator();
+  const { api, sync, dependencies } = useServices();
+  const showSnackbar = useSnackbar();
+  const { error, isPending, runRequest } = useRequest();
+
+  async function downloadDataCopy(): Promise<void> {
+    await sync.getState().syncNow();
+    const url = await createDataCopyUrl(api);
+    if (url === null) showSnackbar(t('settings.dataCopyFailed'));
+    else await dependencies.links.openUrl(url).catch(() => showSnackbar(t('common.openLinkFailed')));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="tray-arrow-down"
+        title={t('settings.dataCopy')}
+        detail={t(isPending ? 'settings.dataCopyPending' : 'settings.dataCopyDetail')}
+        trailing={isPending && <ActivityIndicator size={20} aria-hidden />}
+        hasChevron={!isPending}
+        onPress={() => runRequest(downloadDataCopy)}
+      />
+      <FieldMessage error={error} />
+    </>
+  );
+}

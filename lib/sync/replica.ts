@@ -29,7 +29,7 @@ export interface ReplicaState {
   visible: RecordState;
 }
 
-const EMPTY_REPLICA_STATE: ReplicaState = {
+export const EMPTY_REPLICA_STATE: ReplicaState = {
   confirmed: EMPTY_RECORD_STATE,
   cursor: null,
   queue: [],

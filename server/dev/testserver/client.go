@@ -2,6 +2,7 @@ package testserver
 
 import (
 	"bytes"
+	"cmp"
 	"encoding/json"
 	"io"
 	"net/http"
@@ -35,8 +36,11 @@ type Response struct {
 	t testing.TB
 }
 
-// httpClient keeps no connection open, so a server's graceful shutdown never waits for one.
-var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}}
+var httpClient = &http.Client{
+	// No connection stays open, so a server's graceful shutdown never waits for one.
+	Transport:     &http.Transport{DisableKeepAlives: true},
+	CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+}
 
 // NewClient returns a client without a session for the server at baseURL.
 func NewClient(t testing.TB, baseURL string) *Client {
@@ -75,7 +79,7 @@ func (c *Client) TrySend(method, path string, body any) (Response, error) {
 		return Response{}, err
 	}
 	request.Header = c.Header.Clone()
-	request.Header.Set("Content-Type", "application/json")
+	request.Header.Set("Content-Type", cmp.Or(c.Header.Get("Content-Type"), "application/json"))
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}

@@ -74,9 +74,25 @@ describe('expo prebuild', () => {
       );
     });
 
-    it.each(['Duedam', 'ExpoWidgetsTarget'])('gives the %s target the App Group', (target) => {
-      expect(readOutput(`ios/${target}/${target}.entitlements`)).toContain(APP_GROUP);
+    it.each(['Duedam', 'ExpoWidgetsTarget', 'expo-sharing-extension'])(
+      'gives the %s target the App Group',
+      (target) => {
+        expect(readOutput(`ios/${target}/${target}.entitlements`)).toContain(APP_GROUP);
+      },
+    );
+
+    it('adds the share extension target', () => {
+      expect(readOutput('ios/Duedam.xcodeproj/project.pbxproj')).toMatch(
+        /PRODUCT_BUNDLE_IDENTIFIER = "?app\.duedam\.share"?;/,
+      );
     });
+
+    it.each(['SupportsText', 'SupportsWebURLWithMaxCount', 'SupportsImageWithMaxCount'])(
+      'activates the share extension with %s',
+      (rule) => {
+        expect(readOutput('ios/expo-sharing-extension/Info.plist')).toContain(`NSExtensionActivation${rule}`);
+      },
+    );
 
     it('declares no usage description', () => {
       expect(readOutput('ios/Duedam/Info.plist')).not.toContain('UsageDescription');
@@ -104,6 +120,12 @@ describe('expo prebuild', () => {
         );
       },
     );
+
+    it.each(['text/plain', 'image/*'])('receives shared %s', (mimeType) => {
+      const filters = readOutput(MANIFEST_PATH).split('<intent-filter');
+      const sendFilter = filters.find((filter) => filter.includes('"android.intent.action.SEND"'));
+      expect(sendFilter).toContain(`android:mimeType="${mimeType}"`);
+    });
 
     it('handles duedam:// links', () => {
       expect(readOutput(MANIFEST_PATH)).toContain('<data android:scheme="duedam"/>');

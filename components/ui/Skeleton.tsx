@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Card, RowsCard } from './Card';
 
-function Bar({ width, height }: { width: DimensionValue; height: number }): ReactElement {
+export function SkeletonBar({ width, height }: { width: DimensionValue; height: number }): ReactElement {
   return <View style={{ width, height, borderRadius: RADIUS.pill, backgroundColor: usePalette().pressed }} />;
 }
 
@@ -17,17 +17,17 @@ export function Skeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
       <Card>
-        <Bar width="35%" height={14} />
-        <Bar width="70%" height={26} />
-        <Bar width="100%" height={44} />
+        <SkeletonBar width="35%" height={14} />
+        <SkeletonBar width="70%" height={26} />
+        <SkeletonBar width="100%" height={44} />
       </Card>
       <RowsCard>
         {(['70%', '55%', '80%', '60%'] as const).map((width) => (
           <View key={width} style={styles.row}>
-            <Bar width={40} height={40} />
+            <SkeletonBar width={40} height={40} />
             <View style={styles.lines}>
-              <Bar width={width} height={14} />
-              <Bar width="40%" height={12} />
+              <SkeletonBar width={width} height={14} />
+              <SkeletonBar width="40%" height={12} />
             </View>
           </View>
         ))}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { FileSharer, FileType } from '@/lib/dependencies';
+import type { FileType } from '@/lib/dependencies';
+import { deleteExportFiles } from '@/lib/export/deleteExportFiles';
 import type { Sheet } from '@/lib/export/xlsx/sheet';
 import { writeWorkbook } from '@/lib/export/xlsx/writeWorkbook';
 
@@ -18,17 +19,6 @@ export interface WorkbookExport {
   state: ExportState;
   startExport(fileName: string, sheets: readonly Sheet[]): Promise<void>;
   cancelExport(): void;
-}
-
-/** A file that cannot be deleted now is deleted at the next launch, so a failure needs no message. */
-function deleteExportFiles(fileSharer: FileSharer): Promise<void> {
-  return fileSharer.deleteTemporaryFiles().catch(() => undefined);
-}
-
-/** Deletes the files of an export during which the app was killed. */
-export function useExportCleanup(): void {
-  const { fileSharer } = useServices().dependencies;
-  useEffect(() => void deleteExportFiles(fileSharer), [fileSharer]);
 }
 
 /**
@@ -60,12 +50,13 @@ export function useWorkbookExport(): WorkbookExport {
         onProgress: (progress) => setState({ status: 'writing', progress }),
       });
       const uri = await fileSharer.writeTemporaryFile(fileName, bytes);
+      if (signal.aborted) throw new Error(`The export of ${fileName} was cancelled`);
       failureStatus = 'shareFailed';
       setState({ status: 'sharing' });
       await fileSharer.shareFile(uri, XLSX_FILE_TYPE);
       setState({ status: 'idle' });
     } catch {
-      if (!signal.aborted) await deleteExportFiles(fileSharer);
+      await deleteExportFiles(fileSharer);
       setState({ status: signal.aborted ? 'idle' : failureStatus });
     } finally {
       activeExport.current = null;

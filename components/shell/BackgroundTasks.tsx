@@ -1,3 +1,4 @@
+import { useExportCleanup } from '@/hooks/useExportCleanup';
 import { useRejectionNotice } from '@/hooks/useRejectionNotice';
 import { useReminders } from '@/hooks/useReminders';
 import { useShareNavigation } from '@/hooks/useShareNavigation';
@@ -9,5 +10,6 @@ export function BackgroundTasks(): null {
   useReminders();
   useShareNavigation();
   useWidgetUpdates();
+  useExportCleanup();
   return null;
 }

@@ -1,21 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { addMonths, getMonth, toInstant } from '@/lib/domain/dates';
 
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
+import { swipeLeft } from './support/swipeLeft';
 
 const OVERDUE_RED = 'rgb(201, 42, 55)';
-
-async function swipeLeft(page: Page, target: Locator): Promise<void> {
-  const box = await target.boundingBox();
-  if (!box) throw new Error('The swipe target is not visible');
-  const y = box.y + box.height / 2;
-  await page.mouse.move(box.x + box.width * 0.8, y);
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width * 0.2, y, { steps: 10 });
-  await page.mouse.up();
-}
 
 function getRow(app: AppDriver, title: string): Locator {
   return app.page.getByRole('button', { name: title });

@@ -6,9 +6,6 @@ import { createEmptyRecordState, type RecordChange, type RecordState } from '@/l
 
 import { records, syncCursor, tombstones } from './schema';
 
-/** Keeps a statement well below SQLite's limit of 32,766 bound parameters. */
-const ROWS_PER_INSERT = 500;
-
 export interface PullResult {
   /** At most one change per record. */
   changes: readonly RecordChange[];
@@ -42,38 +39,46 @@ function deleteAllRows(database: LocalDatabase): void {
   for (const table of [records, tombstones, syncCursor]) database.delete(table).run();
 }
 
-function upsertRecords(database: LocalDatabase, rows: (typeof records.$inferInsert)[]): void {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    database
-      .insert(records)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .onConflictDoUpdate({
-        target: [records.entity, records.id],
-        set: { record: sql`excluded.record`, fieldTimestamps: sql`excluded.field_timestamps` },
-      })
-      .run();
-  }
-}
-
-function replaceWithTombstone(database: LocalDatabase, row: typeof tombstones.$inferInsert): void {
-  database
+/** Prepares each statement once, because building a query costs far more than running it. */
+function writeChanges(database: LocalDatabase, changes: readonly RecordChange[]): void {
+  const key = { entity: sql.placeholder('entity'), id: sql.placeholder('id') };
+  const upsertRecord = database
+    .insert(records)
+    .values({
+      ...key,
+      record: sql.placeholder('record'),
+      fieldTimestamps: sql.placeholder('fieldTimestamps'),
+    })
+    .onConflictDoUpdate({
+      target: [records.entity, records.id],
+      set: { record: sql`excluded.record`, fieldTimestamps: sql`excluded.field_timestamps` },
+    })
+    .prepare();
+  const deleteRecord = database
     .delete(records)
-    .where(and(eq(records.entity, row.entity), eq(records.id, row.id)))
-    .run();
-  database.insert(tombstones).values(row).onConflictDoNothing().run();
+    .where(and(eq(records.entity, key.entity), eq(records.id, key.id)))
+    .prepare();
+  const insertTombstone = database
+    .insert(tombstones)
+    .values({ ...key, deletedAt: sql.placeholder('deletedAt') })
+    .onConflictDoNothing()
+    .prepare();
+
+  for (const change of changes) {
+    if (change.record === null) {
+      deleteRecord.run(change);
+      insertTombstone.run(change);
+    } else {
+      upsertRecord.run(change);
+    }
+  }
 }
 
 /** Stores the changes and the cursor in one transaction. */
 export function writePullResult(database: LocalDatabase, { changes, cursor, isComplete }: PullResult): void {
   database.transaction((transaction) => {
     if (isComplete) deleteAllRows(transaction);
-    upsertRecords(
-      transaction,
-      changes.filter((change) => change.record !== null),
-    );
-    for (const change of changes) {
-      if (change.record === null) replaceWithTombstone(transaction, change);
-    }
+    writeChanges(transaction, changes);
     transaction.delete(syncCursor).run();
     transaction.insert(syncCursor).values({ cursor }).run();
   });

@@ -22,6 +22,7 @@ CREATE TABLE summary_logs (
     sent_at       timestamptz NOT NULL DEFAULT now(),
     UNIQUE (user_id, date)
 );
+CREATE INDEX summary_logs_date_idx ON summary_logs (date, user_id);
 
 CREATE TABLE push_tokens (
     token      text PRIMARY KEY,

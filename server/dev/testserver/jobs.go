@@ -24,10 +24,10 @@ const (
 type JobQueue struct {
 	Inspector *asynq.Inspector
 	Name      string
+	RedisURL  string
 
-	t        testing.TB
-	redisURL string
-	client   *asynq.Client
+	t      testing.TB
+	client *asynq.Client
 }
 
 // NewJobQueue returns an empty queue that is deleted when the test ends.
@@ -45,7 +45,7 @@ func NewJobQueue(t testing.TB) *JobQueue {
 		Inspector: asynq.NewInspector(connection),
 		Name:      "test-" + rand.Text(),
 		t:         t,
-		redisURL:  settings.RedisURL,
+		RedisURL:  settings.RedisURL,
 		client:    asynq.NewClient(connection),
 	}
 	t.Cleanup(func() {
@@ -59,7 +59,7 @@ func NewJobQueue(t testing.TB) *JobQueue {
 
 // Configure makes a server use the queue. Pass it to Start.
 func (q *JobQueue) Configure(options *devserver.Options) {
-	options.Settings.RedisURL, options.Settings.JobQueue = q.redisURL, q.Name
+	options.Settings.RedisURL, options.Settings.JobQueue = q.RedisURL, q.Name
 }
 
 // Enqueue adds a job as its schedule would.

@@ -33,6 +33,8 @@ var sections = []section{
 		FROM summary_logs WHERE user_id = ? ORDER BY date`},
 	{"socialIdentities", `SELECT json_build_object('issuer', issuer, 'subject', subject)
 		FROM social_identities WHERE user_id = ? ORDER BY issuer`},
+	{"analysisCounters", `SELECT json_build_object('date', date, 'analysisCount', analysis_count)
+		FROM analysis_counters WHERE user_id = ?`},
 	// Session ids and push tokens are credentials, so the archive names neither.
 	{"devices", `SELECT json_build_object('signedInAt', sessions.created_at, 'pushPlatform', push_tokens.platform)
 		FROM sessions LEFT JOIN push_tokens ON push_tokens.session_id = sessions.id

@@ -33,7 +33,7 @@ type Job struct {
 func (q *Queue) RunWorker(ctx context.Context, jobs []Job) error {
 	handlers := asynq.NewServeMux()
 	handlers.Use(cancelWith(ctx))
-	scheduler := asynq.NewSchedulerFromRedisClient(q.redisClient, &asynq.SchedulerOpts{
+	scheduler := asynq.NewScheduler(q.getSchedulerConnection(), &asynq.SchedulerOpts{
 		Location: seoul.Location, Logger: slogAdapter{q.logger}, LogLevel: asynq.WarnLevel, PostEnqueueFunc: q.logEnqueueError,
 	})
 	for _, job := range jobs {
@@ -67,6 +67,15 @@ func (q *Queue) RunWorker(ctx context.Context, jobs []Job) error {
 
 	<-ctx.Done()
 	return nil
+}
+
+// getSchedulerConnection describes a second connection, because the scheduler closes its client on shutdown.
+func (q *Queue) getSchedulerConnection() asynq.RedisClientOpt {
+	options := q.redisClient.Options()
+	return asynq.RedisClientOpt{
+		Network: options.Network, Addr: options.Addr, DB: options.DB,
+		Username: options.Username, Password: options.Password, TLSConfig: options.TLSConfig,
+	}
 }
 
 // cancelWith tells handlers to stop when workerContext ends, while asynq keeps waiting for them to return.

@@ -17,13 +17,13 @@ const enqueueTimeout = 2 * time.Second
 // Queue is one named asynq queue.
 type Queue struct {
 	name        string
-	redisClient redis.UniversalClient
+	redisClient *redis.Client
 	logger      *slog.Logger
 	client      *asynq.Client
 }
 
 // NewQueue returns a queue on redisClient, which the caller closes.
-func NewQueue(name string, redisClient redis.UniversalClient, logger *slog.Logger) *Queue {
+func NewQueue(name string, redisClient *redis.Client, logger *slog.Logger) *Queue {
 	return &Queue{name: name, redisClient: redisClient, logger: logger, client: asynq.NewClientFromRedisClient(redisClient)}
 }
 

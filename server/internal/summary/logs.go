@@ -7,6 +7,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"duedam/server/internal/seoul"
 )
 
 const (
@@ -63,7 +65,7 @@ func (l Logs) FindLatest(ctx context.Context, userID uuid.UUID) (Log, bool, erro
 
 // DeleteExpired removes the logs older than logRetention.
 func (l Logs) DeleteExpired(ctx context.Context) error {
-	return l.DB.WithContext(ctx).Exec("DELETE FROM summary_logs WHERE sent_at < ?", l.Now().Add(-logRetention)).Error
+	return l.DB.WithContext(ctx).Exec("DELETE FROM summary_logs WHERE date < ?", seoul.FormatDate(l.Now().Add(-logRetention))).Error
 }
 
 // listDueRecipients returns the next subscribers after afterUserID whose summary for date nobody has claimed.

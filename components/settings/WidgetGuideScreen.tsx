@@ -28,12 +28,12 @@ export function WidgetGuideScreen(): ReactElement {
       </View>
       <Section title={t('settings.widgetHowTo')}>
         <RowsCard>
-          <ListRow icon="numeric-1" title={t('settings.widgetStep1')} />
+          <ListRow icon="gesture-tap-hold" title={t('settings.widgetStep1')} />
           <ListRow
-            icon="numeric-2"
+            icon="plus-box-outline"
             title={t(Platform.OS === 'ios' ? 'settings.widgetStep2Ios' : 'settings.widgetStep2Android')}
           />
-          <ListRow icon="numeric-3" title={t('settings.widgetStep3')} />
+          <ListRow icon="magnify" title={t('settings.widgetStep3')} />
         </RowsCard>
       </Section>
       <Notice severity="info" message={t('settings.widgetStale')} />

@@ -70,6 +70,7 @@ export function CodeEntry({
           onChangeText={changeText}
           onSubmitEditing={() => submitText(text)}
           error={isIncomplete ? t('signIn.codeIncomplete') : request.error}
+          placeholder="000000"
           autoFocus
           autoComplete="one-time-code"
           keyboardType="number-pad"

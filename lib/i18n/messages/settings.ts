@@ -87,7 +87,7 @@ export const summary = defineMessages({
   ko: {
     title: '아침 요약',
     toggle: '매일 아침 요약 받기',
-    toggleDetail: '오늘의 방문과 마감을 메시지로 보내 드려요',
+    toggleDetail: '방문과 마감을 메시지로 받아요',
     unavailable: '지금은 아침 요약 메시지를 보낼 수 없어요. 방문과 마감 알림은 그대로 받을 수 있어요.',
     phone: '휴대폰 번호',
     addPhone: '인증하기',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncBanner } from '@/components/shell/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +16,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getProgress, getWeddingTotals } from '@/lib/domain/wedding/checklist';
 import { getCountdownLabel } from '@/lib/i18n/weddingLabels';
-import { SPACING } from '@/lib/theme/metrics';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { ProgressRing } from './ProgressRing';
 
@@ -52,13 +53,7 @@ function ProgressCard({ onEditDate }: { onEditDate(): void }): ReactElement {
       {weddingDate === null ? (
         <View style={styles.undatedTexts}>
           <Text variant="title">{countLabel}</Text>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="calendar-heart"
-            label={t('wedding.setDate')}
-            onPress={onEditDate}
-          />
+          <Button isCompact variant="secondary" label={t('wedding.setDate')} onPress={onEditDate} />
         </View>
       ) : (
         <Touchable accessibilityHint={t('wedding.changeDate')} onPress={onEditDate} style={styles.texts}>
@@ -113,6 +108,7 @@ export function WeddingSummary({ onEditDate }: { onEditDate(): void }): ReactEle
   const { weddingDate } = useSettings();
   return (
     <View style={styles.summary}>
+      <SyncBanner style={styles.syncBanner} />
       {(hasItems || weddingDate !== null) && <ProgressCard onEditDate={onEditDate} />}
       {hasItems ? <Totals /> : <Intro />}
     </View>
@@ -121,6 +117,7 @@ export function WeddingSummary({ onEditDate }: { onEditDate(): void }): ReactEle
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md },
+  syncBanner: { borderRadius: RADIUS.small },
   progressCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   texts: { flex: 1, gap: 2 },
   undatedTexts: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },

@@ -1,8 +1,9 @@
 import { buildDelete } from '@/dev/testing/editBuilders';
+import { HALL_CATEGORY_ID } from '@/dev/testing/weddingRecords';
 
 import type { AppDriver } from '../support/AppDriver';
 import type { Scenes } from '../support/scenes';
-import { addHallItems, HALL_CATEGORY_ID } from '../support/wedding';
+import { addHallItems } from '../support/wedding';
 
 const LONG_TITLE = '청담 채플 웨딩홀 계약서 검토와 보증 인원 협의 '.repeat(4).slice(0, 100);
 
@@ -36,6 +37,11 @@ export const scenes: Scenes = {
       { title: '웨딩홀 시식', dueDate: app.getDate(400) },
     ]);
     await app.addCampaign({ title: '채플 웨딩홀 체험', goodsValue: 500_000, weddingItemId });
+  },
+  async offline(app) {
+    await openChecklist(app, true);
+    await app.setOffline(true);
+    await app.page.getByRole('checkbox', { checked: false }).first().click();
   },
   async moveMenu(app) {
     await openChecklist(app, false);

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildUpsert } from '@/dev/testing/editBuilders';
-import { getDefaultWeddingCategoryId } from '@/lib/domain/recordIds';
+import { HALL_CATEGORY_ID } from '@/dev/testing/weddingRecords';
 import type { WeddingItemFields } from '@/lib/domain/records';
 
 import type { AppDriver } from './AppDriver';
-
-export const HALL_CATEGORY_ID = getDefaultWeddingCategoryId('hall');
 
 /** Saves items in the wedding hall category without the form, and returns their ids. */
 export async function addHallItems(app: AppDriver, items: Partial<WeddingItemFields>[]): Promise<string[]> {

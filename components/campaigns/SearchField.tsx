@@ -8,13 +8,14 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/lib/theme/typography';
 
-export function SearchField({
-  query,
-  onChange,
-}: {
+interface SearchFieldProps {
   query: string;
   onChange(query: string): void;
-}): ReactElement {
+  /** Replaces the campaign search's label and placeholder. */
+  label?: string;
+}
+
+export function SearchField({ query, onChange, label }: SearchFieldProps): ReactElement {
   const { t } = useTranslator();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
@@ -28,8 +29,8 @@ export function SearchField({
       <Icon name="magnify" color="mutedText" />
       <TextInput
         role="searchbox"
-        aria-label={t('campaignList.search')}
-        placeholder={t('campaignList.searchPlaceholder')}
+        aria-label={label ?? t('campaignList.search')}
+        placeholder={label ?? t('campaignList.searchPlaceholder')}
         placeholderTextColor={palette.mutedText}
         value={query}
         onChangeText={onChange}

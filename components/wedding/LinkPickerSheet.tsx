@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { SearchField } from '@/components/campaigns/SearchField';
 import { RowsCard } from '@/components/ui/Card';
-import { TextField } from '@/components/ui/form/TextField';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -35,15 +35,7 @@ export function LinkPickerSheet<Choice extends { id: string; title: string }>(
   return (
     <Sheet title={title} onDismiss={onDismiss}>
       {choices.length >= MIN_SEARCHABLE_COUNT && (
-        <RowsCard>
-          <TextField
-            label={searchLabel}
-            value={query}
-            onChangeText={setQuery}
-            returnKeyType="search"
-            autoCorrect={false}
-          />
-        </RowsCard>
+        <SearchField label={searchLabel} query={query} onChange={setQuery} />
       )}
       {matches.length > 0 && (
         <RowsCard>

@@ -43,6 +43,15 @@ export const scenes: Scenes = {
     await app.setOffline(true);
     await app.page.getByRole('checkbox', { checked: false }).first().click();
   },
+  async dragging(app) {
+    await openChecklist(app, false);
+    await addHallItems(app, [{ title: '웨딩홀 투어' }, { title: '웨딩홀 계약' }, { title: '웨딩홀 시식' }]);
+    const handle = app.getButton(app.t('wedding.moveItem', { title: '웨딩홀 투어' }));
+    await handle.hover();
+    const { x, y } = (await handle.boundingBox())!;
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + 22, y + 70, { steps: 8 });
+  },
   async moveMenu(app) {
     await openChecklist(app, false);
     await addHallItems(app, [{ title: '웨딩홀 투어' }, { title: '웨딩홀 계약' }, { title: '웨딩홀 시식' }]);

@@ -40,6 +40,12 @@ func runDevServer() (err error) {
 	if err := devdb.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTPAddr)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
+	}
+	// Links in messages are built from the address, whose port may have been 0.
+	settings.HTTPAddr = listener.Addr().String()
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	server, err := devserver.New(ctx, devserver.Options{Settings: settings, Logger: logger, Now: time.Now, Output: os.Stdout})
 	if err != nil {
@@ -49,10 +55,6 @@ func runDevServer() (err error) {
 
 	if _, err := server.EnsureAccount(ctx, testLoginEmail, true); err != nil {
 		return fmt.Errorf("seed the test login: %w", err)
-	}
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTPAddr)
-	if err != nil {
-		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}
 	fmt.Printf("API:        http://%s\n", listener.Addr())
 	fmt.Printf("Test login: %s (has sample data; any other address starts empty)\n", testLoginEmail)

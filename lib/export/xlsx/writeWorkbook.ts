@@ -1,7 +1,5 @@
-import { strToU8, Zip, type ZipInputFile } from 'fflate';
+import { strToU8, Zip, ZipDeflate, type DeflateOptions } from 'fflate';
 
-import { updateCrc32 } from './crc32';
-import { deflateChunk } from './deflateChunk';
 import { buildPackageParts, getWorksheetPath, SHARED_STRINGS_PATH } from './packageParts';
 import { SharedStrings } from './sharedStrings';
 import type { Sheet } from './sheet';
@@ -14,19 +12,16 @@ export interface WriteWorkbookOptions {
   signal?: AbortSignal;
 }
 
-/** The characters of XML that are compressed between two turns of the event loop. */
+/** The characters of XML that are written between two turns of the event loop. */
 const CHUNK_LENGTH = 60_000;
-const ZIP_METHOD_DEFLATE = 8;
+/**
+ * Without a JIT, compressing the worksheets would take most of the export's time, so only the texts are
+ * compressed. Level 0 is still DEFLATE: streaming readers refuse a stored entry whose size follows its data.
+ */
+const WORKSHEET_COMPRESSION_LEVEL = 0;
+const TEXT_COMPRESSION_LEVEL = 1;
 /** The share of the progress that the worksheets take. The shared strings take the rest. */
 const WORKSHEET_PROGRESS_SHARE = 0.85;
-
-/** `Zip.add` has set `entry.ondata`, through which an entry hands over its compressed bytes. */
-function appendXml(entry: ZipInputFile, xml: string, isFinal: boolean): void {
-  const bytes = strToU8(xml);
-  entry.size += bytes.length;
-  entry.crc = updateCrc32(entry.crc, bytes);
-  entry.ondata?.(null, deflateChunk(bytes, isFinal), isFinal);
-}
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -42,7 +37,7 @@ function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-/** Returns the bytes of an .xlsx file. The XML is compressed as it is generated and is never held whole. */
+/** Returns the bytes of an .xlsx file. It yields to the event loop after each chunk of XML. */
 export async function writeWorkbook(
   sheets: readonly Sheet[],
   { onProgress, signal }: WriteWorkbookOptions = {},
@@ -55,17 +50,18 @@ export async function writeWorkbook(
 
   async function writePart(
     path: string,
+    level: DeflateOptions['level'],
     fragments: Iterable<string>,
     getProgress: (fragmentIndex: number) => number,
   ): Promise<void> {
-    const entry: ZipInputFile = { filename: path, compression: ZIP_METHOD_DEFLATE, size: 0, crc: 0 };
+    const entry = new ZipDeflate(path, { level });
     zip.add(entry);
     let xml = '';
     let fragmentIndex = 0;
     for (const fragment of fragments) {
       xml += fragment;
       if (xml.length >= CHUNK_LENGTH) {
-        appendXml(entry, xml, false);
+        entry.push(strToU8(xml));
         xml = '';
         onProgress?.(getProgress(fragmentIndex));
         await yieldToEventLoop();
@@ -73,11 +69,11 @@ export async function writeWorkbook(
       }
       fragmentIndex += 1;
     }
-    appendXml(entry, xml, true);
+    entry.push(strToU8(xml), true);
   }
 
   for (const [path, xml] of Object.entries(buildPackageParts(sheets))) {
-    await writePart(path, [xml], () => 0);
+    await writePart(path, TEXT_COMPRESSION_LEVEL, [xml], () => 0);
   }
 
   const sharedStrings = new SharedStrings();
@@ -86,6 +82,7 @@ export async function writeWorkbook(
   for (const [sheetIndex, sheet] of sheets.entries()) {
     await writePart(
       getWorksheetPath(sheetIndex),
+      WORKSHEET_COMPRESSION_LEVEL,
       generateWorksheetXml(sheet, sharedStrings),
       (rowIndex) => WORKSHEET_PROGRESS_SHARE * ((writtenRowCount + rowIndex) / totalRowCount),
     );
@@ -94,6 +91,7 @@ export async function writeWorkbook(
 
   await writePart(
     SHARED_STRINGS_PATH,
+    TEXT_COMPRESSION_LEVEL,
     sharedStrings.generateXml(),
     (textIndex) =>
       WORKSHEET_PROGRESS_SHARE +

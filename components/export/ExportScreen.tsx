@@ -114,6 +114,14 @@ export function ExportScreen(): ReactElement {
         />
       }
     >
+      <RowsCard>
+        <ListRow
+          icon="file-table-outline"
+          tone="payment"
+          title={t('excelExport.fileTitle')}
+          detail={t('excelExport.fileDetail')}
+        />
+      </RowsCard>
       <RangeSection range={range} onChange={setRange} />
       <Section title={t('excelExport.sheets')}>
         <RowsCard>

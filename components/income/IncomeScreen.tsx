@@ -26,7 +26,7 @@ import type { Translator } from '@/lib/i18n/translator';
 import { RADIUS } from '@/lib/theme/metrics';
 
 const CASH_TONE = 'payment';
-const GOODS_TONE = 'visit';
+const GOODS_TONE = 'neutral';
 
 function describeMonth({ cashAmount, goodsValue }: MonthlyIncome, { t, formatAmount }: Translator): string {
   return joinDetails(

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/hooks/usePalette';
-import { SPACING } from '@/lib/theme/metrics';
 
 const MAX_BAR_HEIGHT = 68;
 const MIN_BAR_HEIGHT = 4;
@@ -82,7 +81,7 @@ const styles = StyleSheet.create({
     width: '76%',
     alignSelf: 'center',
     flexDirection: 'column-reverse',
-    borderRadius: SPACING.sm,
+    borderRadius: 6,
     overflow: 'hidden',
   },
 });

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,15 +22,16 @@ export function MonthStrip({ months, selectedMonth, onSelect }: MonthStripProps)
   const { t, formatMonth } = useTranslator();
   const palette = usePalette();
   const currentYear = getYear(useToday());
-  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [itemWidth, setItemWidth] = useState(0);
   const firstVisibleIndex = months.indexOf(selectedMonth) - Math.floor(VISIBLE_MONTH_COUNT / 2);
   const offset = Math.max(0, firstVisibleIndex) * itemWidth;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
-  }, [offset, isMotionReduced]);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced }),
+    );
+  }, [offset]);
 
   return (
     <View style={[styles.track, { backgroundColor: palette.surface, borderColor: palette.outline }]}>

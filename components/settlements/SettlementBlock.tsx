@@ -61,10 +61,10 @@ export function SettlementBlock({ campaign }: { campaign: Campaign }): ReactElem
       {hasTerms && (
         <RowsCard>
           {amountFields.map((field) => (
-            <ValueRow key={field} label={t(`excelColumn.${field}`)} value={formatAmount(campaign[field])} />
+            <ValueRow key={field} label={t(`campaignField.${field}`)} value={formatAmount(campaign[field])} />
           ))}
           {promisedDate && (
-            <ValueRow label={t('settlements.promisedDate')} value={formatDate(promisedDate)} />
+            <ValueRow label={t('campaignField.expectedPaymentDate')} value={formatDate(promisedDate)} />
           )}
         </RowsCard>
       )}

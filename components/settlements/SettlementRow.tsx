@@ -10,7 +10,7 @@ import { useActionMenu } from '@/hooks/useActionMenu';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
-import { countDaysBetween, getYear, type DateString } from '@/lib/domain/dates';
+import { countDaysBetween, type DateString } from '@/lib/domain/dates';
 import { getSettlementDate, type SettlementEntry } from '@/lib/domain/monthlySettlements';
 import type { Settlement } from '@/lib/domain/records';
 import {
@@ -31,11 +31,15 @@ const STATUS_APPEARANCE: Record<SettlementDisplayStatus, { icon: IconName; tone:
   paid: { icon: 'check', tone: 'neutral' },
 };
 
+/** Dates within this many days of today are shown without their year. */
+const OBVIOUS_YEAR_DAY_COUNT = 180;
+
 function getDateLabel(settlement: Settlement, today: DateString, { t, formatDate }: Translator): string {
   const date = getSettlementDate(settlement);
   if (date === null) return t('settlements.noExpectedDate');
+  const isYearObvious = Math.abs(countDaysBetween(date, today)) <= OBVIOUS_YEAR_DAY_COUNT;
   return t(isSettlementPaid(settlement) ? 'settlements.paidOn' : 'settlements.expectedOn', {
-    date: formatDate(date, getYear(date) === getYear(today) ? 'short' : 'full'),
+    date: formatDate(date, isYearObvious ? 'short' : 'full'),
   });
 }
 

@@ -1,9 +1,10 @@
 import { buildCampaign, buildRecordSet, buildSettlement } from '@/dev/testing/recordBuilders';
 
-import type { Settlement } from './records';
+import type { Campaign, Settlement } from './records';
 import {
   getSettlementDisplayStatus,
   getUnpaidSummary,
+  isAutomaticSettlementAhead,
   isCampaignFinished,
   isSettlementCounted,
   listCampaignSettlements,
@@ -74,6 +75,18 @@ test('lists only the settlements of the given campaign', () => {
   const settlement = buildFee();
   const records = buildRecordSet({ settlement: [settlement, buildFee({ campaignId: 'other' })] });
   expect(listCampaignSettlements(records, published.id)).toEqual([settlement]);
+});
+
+test.each<[Partial<Campaign>, Settlement['type'][], boolean]>([
+  [{ status: 'written', manuscriptFee: 1000 }, [], true],
+  [{ status: 'written', fee: 1000 }, ['reimbursement'], true],
+  [{ status: 'written', fee: 1000 }, ['fee'], false],
+  [{ status: 'written' }, [], false],
+  [{ status: 'published', fee: 1000 }, [], false],
+  [{ status: 'cancelled', fee: 1000 }, [], false],
+])('an automatic settlement is ahead for %j with %j: %s', (fields, types, isAhead) => {
+  const settlements = types.map((type) => buildFee({ type }));
+  expect(isAutomaticSettlementAhead(buildCampaign(fields), settlements)).toBe(isAhead);
 });
 
 describe('isCampaignFinished', () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
@@ -13,11 +14,13 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSettlementForm, type SettlementForm } from '@/hooks/useSettlementForm';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
-import { addMonths, countDaysBetween, getLastDateOfMonth, getMonth } from '@/lib/domain/dates';
+import { countDaysBetween } from '@/lib/domain/dates';
 import { SETTLEMENT_TYPES, type Campaign, type Settlement } from '@/lib/domain/records';
 import { SETTLEMENT_STATUSES } from '@/lib/domain/settlementForm';
 import { isAutomaticSettlementAhead, listCampaignSettlements } from '@/lib/domain/settlements';
+import { listPaymentShortcuts } from '@/lib/i18n/dateShortcuts';
 import { getStatusLabel, joinDetails } from '@/lib/i18n/labels';
+import { TYPOGRAPHY } from '@/lib/theme/typography';
 
 import { Footnote } from '../Footnote';
 import { WithholdingSection } from './WithholdingSection';
@@ -30,13 +33,7 @@ function PaymentSection({ form }: { form: SettlementForm }): ReactElement {
     control,
     name: ['status', 'expectedDate', 'paidDate'],
   });
-  const nextMonth = addMonths(getMonth(today), 1);
   const overdueDayCount = expectedDate && !paidDate ? countDaysBetween(expectedDate, today) : 0;
-  const expectedDateShortcuts = [
-    { label: t('settlementEditor.endOfThisMonth'), value: getLastDateOfMonth(getMonth(today)) },
-    { label: t('settlementEditor.tenthOfNextMonth'), value: `${nextMonth}-10` },
-    { label: t('settlementEditor.endOfNextMonth'), value: getLastDateOfMonth(nextMonth) },
-  ];
 
   return (
     <Section title={t('settlementEditor.status')}>
@@ -51,7 +48,7 @@ function PaymentSection({ form }: { form: SettlementForm }): ReactElement {
           control={control}
           name="expectedDate"
           label={t('settlementEditor.expectedDate')}
-          shortcuts={paidDate ? [] : expectedDateShortcuts}
+          shortcuts={paidDate ? [] : listPaymentShortcuts(t, today)}
           warning={
             overdueDayCount > 0 ? t('settlementEditor.overdueWarning', { count: overdueDayCount }) : undefined
           }
@@ -120,6 +117,8 @@ export function SettlementEditor({ campaign, settlement }: SettlementEditorProps
         <ControlledAmountField
           control={form.control}
           name="amount"
+          style={styles.amount}
+          maxFontSizeMultiplier={1.2}
           label={t(isFee ? 'settlementEditor.grossAmount' : 'settlementEditor.amount')}
           hint={isFee ? feeHint : t('settlementEditor.reimbursementHint')}
         />
@@ -130,3 +129,7 @@ export function SettlementEditor({ campaign, settlement }: SettlementEditorProps
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { minHeight: 64, fontFamily: TYPOGRAPHY.title.fontFamily, fontSize: TYPOGRAPHY.title.fontSize },
+});

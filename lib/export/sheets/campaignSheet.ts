@@ -34,7 +34,7 @@ export function buildCampaignSheet(campaigns: readonly Campaign[], { t }: SheetC
     ),
     defineDateColumn(t('excelColumn.deadline'), (campaign) => campaign.deadline),
     defineDateColumn(t('excelColumn.publishDate'), (campaign) => campaign.publishDate),
-    defineDateColumn(t('excelColumn.promisedDate'), (campaign) => campaign.expectedPaymentDate),
+    defineDateColumn(t('campaignField.expectedPaymentDate'), (campaign) => campaign.expectedPaymentDate),
     defineTextColumn(t('excelColumn.postUrl'), 42, (campaign) => campaign.postUrl),
     defineTextColumn(t('excelColumn.contactPhone'), 18, (campaign) => campaign.contactPhone),
     defineTextColumn(t('excelColumn.keywords'), 28, (campaign) => campaign.keywords.join(', ')),

@@ -63,7 +63,7 @@ function PickerField({
             label={label}
             labelTone={labelTone}
             onPress={() => setIsPickerOpen(true)}
-            {...(value === null ? emptyProps : { value: formatValue(value) })}
+            {...(value === null ? emptyProps : { value: formatValue(value), hasChevron: isRequired })}
           />
         </View>
         {isClearable && (

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+
+import { CampaignFormScreen } from '@/components/campaign/form/CampaignFormScreen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/SectionHeading';
+import { useCampaignForm } from '@/hooks/useCampaignForm';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useMatchingCampaign } from '@/hooks/useMatchingCampaign';
+import { useToday } from '@/hooks/useToday';
+import { useTranslator } from '@/hooks/useTranslator';
+import { hasSchedule, type Analysis } from '@/lib/domain/aiImport/analysis';
+import { getDraftFields } from '@/lib/domain/aiImport/draftFields';
+import { proposeTitle } from '@/lib/i18n/draftTitle';
+import type { AiDraft } from '@/lib/store/aiDraftStorage';
+
+import { MatchCard } from './MatchCard';
+import { SourceCard } from './SourceCard';
+
+interface DraftReviewProps {
+  draft: AiDraft;
+  analysis: Analysis;
+  notices: ReactNode;
+  onChange(changes: Partial<AiDraft>): void;
+  onDiscard(): void;
+  onSaved(): void;
+}
+
+export function DraftReview({
+  draft,
+  analysis,
+  notices,
+  onChange,
+  onDiscard,
+  onSaved,
+}: DraftReviewProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const today = useToday();
+  const confirm = useConfirm();
+  const match = useMatchingCampaign(draft.rawText, analysis.draft.brand);
+
+  function openSavedCampaign(campaignId: string): void {
+    onSaved();
+    router.replace(`/campaign/${campaignId}`);
+  }
+
+  const form = useCampaignForm({
+    isDraft: true,
+    initialFields: {
+      ...getDraftFields(analysis.draft),
+      title: proposeTitle(translator, analysis.draft, today),
+      guideText: draft.rawText,
+      source: draft.source,
+    },
+    restoredValues: draft.formValues ?? undefined,
+    isSelectionNotice: analysis.draft.isSelected,
+    onSaved: openSavedCampaign,
+  });
+
+  const { subscribe } = form.methods;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, values }) => name && onChange({ formValues: values }),
+      }),
+    [subscribe, onChange],
+  );
+
+  async function returnToText(): Promise<void> {
+    const isConfirmed =
+      draft.formValues === null ||
+      (await confirm({
+        title: t('aiImport.editTextTitle'),
+        message: t('aiImport.editTextMessage'),
+        confirmLabel: t('aiImport.editText'),
+      }));
+    if (isConfirmed) onChange({ extracted: null, formValues: null });
+  }
+
+  const isAnalysed = analysis.extractorType !== null;
+  return (
+    <CampaignFormScreen
+      form={form}
+      title={t('aiImport.title')}
+      saveLabel={match && t('campaignForm.saveAsNew')}
+      footerAction={<Button variant="text" label={t('aiImport.discard')} onPress={onDiscard} />}
+      header={
+        <>
+          {notices}
+          <SourceCard draft={draft} spans={analysis.sourceSpans} onEdit={returnToText} />
+          {match && <MatchCard campaign={match} form={form} onUpdated={() => openSavedCampaign(match.id)} />}
+          {isAnalysed && (
+            <Section title={t('aiImport.resultTitle')} detail={t('aiImport.tapToEdit')}>
+              {!hasSchedule(analysis.draft) && (
+                <Notice severity="warning" message={t('aiImport.unreadable')} />
+              )}
+              {analysis.extractorType === 'rules' && (
+                <Notice severity="info" message={t('aiImport.readByRules')} />
+              )}
+            </Section>
+          )}
+        </>
+      }
+    />
+  );
+}

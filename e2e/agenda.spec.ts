@@ -89,3 +89,22 @@ test('one swipe marks an application as not selected, and undo brings it back', 
   await app.getButton('되돌리기').click();
   await expect(getRow(app, '수분 앰플')).toBeVisible();
 });
+
+test('a long press on an overdue row opens the stepper', async ({ app }) => {
+  await app.signIn();
+  await app.addCampaign({ title: '수분 앰플', status: 'written', deadline: app.getDate(-1) });
+
+  await getRow(app, '수분 앰플').click({ delay: 900 });
+
+  await expect(app.getDialog().getByRole('heading', { name: '수분 앰플' })).toBeVisible();
+});
+
+test("the add menu opens the form with the calendar's day", async ({ app, page }) => {
+  await app.signIn();
+  await app.open('/calendar?date=2027-06-19');
+
+  await app.getButton('캠페인 추가').click();
+  await app.getText('직접 입력').click();
+
+  await expect(page).toHaveURL(/\/campaign\/new\?date=2027-06-19$/);
+});

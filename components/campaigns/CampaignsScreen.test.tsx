@@ -109,3 +109,9 @@ test('an edit and its sync re-render only the card that changes', async () => {
 
   expect(renders.getTitles()).toEqual(['수분 앰플']);
 });
+
+test("pressing a card's progress opens the stepper", async () => {
+  await renderApp('/campaigns', { records });
+  pressButton(/^작성 완료.*진행 단계 바꾸기/);
+  expect(await screen.findByRole('heading', { name: '수분 앰플' })).toBeOnTheScreen();
+});

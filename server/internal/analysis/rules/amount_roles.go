@@ -1,5 +1,7 @@
 package rules
 
+import "slices"
+
 type amountRole int
 
 const (
@@ -66,6 +68,8 @@ func (d *document) labelAmounts() []labelledAmount {
 
 func getAmountLabelCost(t *term, amount *amountToken) (int, bool) {
 	switch {
+	case t.cues.has(cueAnyCash) && t.start > amount.start && introducesAmount(t):
+		return 0, false
 	case t.cues.has(cueAnyCash) && t.start < amount.start:
 		// A fee label reaches further than others: "원고료는 제품 제공과 별도로 5만원".
 		return -1, true
@@ -76,6 +80,13 @@ func getAmountLabelCost(t *term, amount *amountToken) (int, bool) {
 	default:
 		return 0, false
 	}
+}
+
+// introducesAmount reports whether an amount follows t within two words.
+func introducesAmount(t *term) bool {
+	return slices.ContainsFunc(t.sentence.amounts, func(amount *amountToken) bool {
+		return amount.start >= t.end && amount.clause == t.clause && amount.firstWord-t.lastWord <= 2
+	})
 }
 
 func (d *document) interpretAmount(amount *amountToken, match labelMatch) labelledAmount {

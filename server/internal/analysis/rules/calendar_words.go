@@ -109,7 +109,7 @@ var (
 )
 
 func buildCalendarStarts() *lexicon[struct{}] {
-	starts := newPhraseSet(`d-, the, end of, in, within, year, 연말, 월말, 말일, 주말, 이번 주말, 당일, 다음 날, 익일`)
+	starts := newPhraseSet(`d-, d+, the, end of, in, within, year, 연말, 월말, 말일, 주말, 이번 주말, 당일, 다음 날, 익일`)
 	for _, table := range []map[int]string{
 		relativeDayTable, weekOffsetTable, followingWeekTable, monthOffsetTable, yearOffsetTable, monthNameTable,
 		nativeMonthTable, namedHourTable, numberWordTable, dayCountTable,

@@ -17,7 +17,8 @@ const (
 	cuePayment                      // 입금, payout
 	cueAnnouncement                 // 발표
 	cueReceipt                      // 수령, delivered
-	cueUnrelated                    // 신청, 휴무, sale
+	cueApplication                  // 신청, apply
+	cueUnrelated                    // 배송, 휴무, sale
 
 	// How a statement is qualified.
 	cueChange      // 변경, moved
@@ -62,7 +63,9 @@ const (
 	cueRejected
 	cueGuide
 	cueKeyword
-	cueInstruction // text addressed to a language model
+	cueDismissal      // 무시, ignore
+	cueInstructions   // 지시, rules: with cueDismissal, an attempt to steer a language model
+	cueModelAddressee // text addressed to a language model
 	// cueNeutral marks a phrase that only hides the shorter phrases inside it, as 리뷰어 hides 리뷰.
 	cueNeutral
 

@@ -7,10 +7,10 @@
 //  3. tokenize: sentences of vocabulary terms and values (read_*.go).
 //  4. qualify: negations and corrections are marked.
 //  5. resolve: written dates become calendar dates.
-//  6. date_roles, amount_roles: each value takes its role from the nearest label (find_label.go).
+//  6. date_labels, date_roles, amount_roles: each value takes its role from the nearest label (find_label.go).
 //  7. fill_*.go: one value is chosen for each field of the draft.
 //
-// A value without a label is left out rather than guessed.
+// A value whose role is not evident is left out rather than guessed.
 package rules
 
 import (

@@ -9,7 +9,7 @@ import (
 
 // fillPostingDates sets the deadline and the publication date. visitDate is zero when there is no visit.
 func (d *document) fillPostingDates(visitDate time.Time) {
-	deadlines := d.listDates(roleDeadline)
+	deadlines := slices.DeleteFunc(d.listDates(roleDeadline), d.isApplicationDeadline)
 	if len(deadlines) == 0 {
 		// "방문 및 리뷰 기간" ends with the deadline, whichever word is nearer.
 		deadlines = slices.DeleteFunc(d.listDates(roleVisitWindow), func(date *dateToken) bool {
@@ -32,6 +32,17 @@ func (d *document) fillPostingDates(visitDate time.Time) {
 	}
 	d.fillExtendedDeadline()
 	d.fillRelativeDeadline(visitDate)
+}
+
+// isApplicationDeadline reports whether a bare "마감" closes applications: the winners are announced after it,
+// or the text recruits and never mentions posting.
+func (d *document) isApplicationDeadline(date *dateToken) bool {
+	if date.label.cues.has(cueAnyPosting | cueAnyPlatform | cueSubmit) {
+		return false
+	}
+	next := date.sentence.next
+	isBeforeAnnouncement := next != nil && len(next.dates) > 0 && next.dates[0].label.role == roleAnnouncement && !next.cues.has(cueAnyPosting|cueUnrelated)
+	return isBeforeAnnouncement || d.cues.has(cueApplication) && !d.cues.has(cueAnyPosting|cueSelected)
 }
 
 // fillExtendedDeadline handles "마감이 6/20이었는데 3일 연장", which states no new date.
@@ -143,7 +154,7 @@ func (d *document) findPostingDuration() (found *durationToken, foundAnchor dura
 				continue
 			}
 			match := findLabel(&duration.value, listValues(s.durations), nil, func(t *term) (int, bool) {
-				if t == anchor.term || t.isPrecondition || !t.cues.has(strongDateCues|weakDateCues) {
+				if t == anchor.term || t.isPrecondition || t.cues.has(cueVisitHint) || !t.cues.has(strongDateCues|weakDateCues) {
 					return 0, false
 				}
 				if !t.cues.has(strongDateCues) {

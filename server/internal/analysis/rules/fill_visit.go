@@ -81,7 +81,9 @@ func (d *document) isOption(date *dateToken) bool {
 		between.accept(",", "/", "·", "&")
 		between.accept("또는", "혹은", "이나", "나", "아니면", "이랑", "랑", "과", "와", "하고", "or on", "or", "and")
 		isListed := between.getIndexAfterSpace() == max(date.start, other.start) && other.bound == onDate
-		if isListed && (other.label.role == roleVisit || other.label.role == roleNone || other.label.cost > maxAmbiguousCost) {
+		isAlsoVisit := other.label.role == roleVisit && !date.isReplacement && !date.sentence.cues.has(cueStay|cueAgreement) &&
+			!other.firstDate.Before(d.today)
+		if isAlsoVisit || isListed && (other.label.role == roleNone || other.label.cost > maxAmbiguousCost) {
 			return true
 		}
 	}

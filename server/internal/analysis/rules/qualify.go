@@ -11,7 +11,7 @@ const (
 func removeInstructions(sentences []*sentence) []*sentence {
 	instructionLine := -1
 	return slices.DeleteFunc(sentences, func(s *sentence) bool {
-		if s.cues.has(cueInstruction) {
+		if s.cues.has(cueModelAddressee) || s.cues.has(cueDismissal) && s.cues.has(cueInstructions) {
 			instructionLine = s.lineStart
 		}
 		if s.lineStart != instructionLine {
@@ -48,6 +48,10 @@ func qualifyTerms(text string, s *sentence) {
 		current, next := s.terms[index], s.terms[index+1]
 		if next.isTopic && next.start-current.end <= 1 && !current.isPrecondition {
 			current.isTopic = true
+		}
+		// "리뷰 등록 후" is one event.
+		if next.isPrecondition && next.start-current.end <= 1 && current.cues.has(cueContent) && next.cues.has(cueSubmit|cueRelease) {
+			current.isPrecondition = true
 		}
 	}
 }

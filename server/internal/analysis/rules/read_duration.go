@@ -8,7 +8,7 @@ const (
 )
 
 // readDuration reads a time limit that counts from an event and returns its length in days:
-// "7일 이내", "일주일 안에", "(방문) 다음 날까지", "within 3 days", "5 days after".
+// "7일 이내", "일주일 안에", "(방문) 다음 날까지", "D+3", "within 3 days", "5 days after".
 func readDuration(c *cursor) (int, bool) {
 	start := *c
 	if c.accept("당일") {
@@ -16,6 +16,13 @@ func readDuration(c *cursor) (int, bool) {
 	}
 	if c.accept("다음 날", "다음날", "익일") {
 		return 1, c.isBefore("까지")
+	}
+
+	if c.accept("d+") {
+		dayCount, isRead := c.readNumber(1, analysis.MaxDeadlineOffsetDays)
+		c.accept("일")
+		c.accept("이내", "까지")
+		return dayCount, isRead
 	}
 
 	hasPreposition := c.accept("within")

@@ -11,6 +11,7 @@ func resolveDates(sentences []*sentence, today time.Time) {
 	for _, s := range sentences {
 		for _, token := range s.dates {
 			token.firstDate, token.lastDate = resolvePhrase(token, previous, today)
+			token.isUpcoming = token.lastDate.After(today)
 			if !token.lastDate.IsZero() {
 				previous = token
 			}

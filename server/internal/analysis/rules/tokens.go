@@ -36,6 +36,8 @@ type dateToken struct {
 	datePhrase
 	// firstDate and lastDate are set by resolveDates; they are zero for an impossible date.
 	firstDate, lastDate time.Time
+	// isUpcoming is true when lastDate is after today.
+	isUpcoming bool
 	// isTopic marks a date that the sentence is about, as in "목요일은 마감이에요".
 	isTopic bool
 	// label is set by assignDateRoles.

@@ -42,7 +42,7 @@ INSERT INTO sync_epoch DEFAULT VALUES;
 -- Records are merged field by field and always read whole, so all entities share one table and one
 -- revision index. openapi.yaml defines the fields; json (not jsonb) is sent to clients without conversion.
 CREATE TABLE records (
-    user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    user_id          uuid NOT NULL,
     entity           text COLLATE "C" NOT NULL,
     id               uuid NOT NULL,
     revision         bigint NOT NULL,
@@ -58,12 +58,26 @@ CREATE UNIQUE INDEX records_revision_idx ON records (user_id, revision);
 CREATE INDEX records_reference_id_idx ON records (user_id, reference_id) WHERE reference_id IS NOT NULL;
 
 CREATE TABLE mutation_receipts (
-    user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    user_id     uuid NOT NULL,
     mutation_id text COLLATE "C" NOT NULL,
     result      json NOT NULL,
     created_at  timestamptz NOT NULL,
     PRIMARY KEY (user_id, mutation_id)
 );
 
+-- records and mutation_receipts are written only under their user's row lock, which already proves that the
+-- user exists. A foreign key would repeat that check for each row, so this trigger provides only its cascade.
+-- +goose StatementBegin
+CREATE FUNCTION delete_user_records() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM records WHERE user_id = OLD.id;
+    DELETE FROM mutation_receipts WHERE user_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER delete_user_records AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION delete_user_records();
+
 -- +goose Down
 DROP TABLE mutation_receipts, records, sync_epoch, rate_counters, one_time_codes, sessions, users;
+DROP FUNCTION delete_user_records;

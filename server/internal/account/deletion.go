@@ -73,7 +73,7 @@ func (d *Deleter) PurgeAll(ctx context.Context) error {
 }
 
 // purge deletes the stored file first, because the rows are the only record that it exists.
-// Every table with user data references users with ON DELETE CASCADE.
+// Deleting a row of users cascades to every table with user data.
 func (d *Deleter) purge(ctx context.Context, userID uuid.UUID) error {
 	if err := d.DataCopies.DeleteByUser(ctx, userID); err != nil {
 		return fmt.Errorf("purge data copy: %w", err)

@@ -2,13 +2,17 @@
 package database
 
 import (
+	"cmp"
 	"context"
+	"database/sql"
+	"database/sql/driver"
 	"errors"
 	"fmt"
+	"math"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -21,25 +25,38 @@ import (
 
 const (
 	defaultConnectTimeout = 5 * time.Second
-	maxConnectionLifetime = 30 * time.Minute
 	lockPollSeconds       = 1
 	maxLockPollCount      = 600
 )
 
+// poolConnector makes closing the sql.DB close the pgx pool behind it.
+type poolConnector struct {
+	driver.Connector
+	pool *pgxpool.Pool
+}
+
+func (c poolConnector) Close() error {
+	c.pool.Close()
+	return nil
+}
+
 // Open returns a pool of at most maxConnections connections, after checking that PostgreSQL answers.
+// pgx pools them because it serves waiting requests in order; database/sql picks one at random, which
+// lengthens the latency tail under load.
 func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB, error) {
-	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	if connectionConfig.ConnectTimeout == 0 {
-		connectionConfig.ConnectTimeout = defaultConnectTimeout
+	poolConfig.MaxConns = int32(min(maxConnections, math.MaxInt32)) //nolint:gosec // The value is clamped.
+	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
+	pgxPool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
 
-	pool := stdlib.OpenDB(*connectionConfig)
-	pool.SetMaxOpenConns(maxConnections)
-	pool.SetMaxIdleConns(maxConnections)
-	pool.SetConnMaxLifetime(maxConnectionLifetime)
+	pool := sql.OpenDB(poolConnector{Connector: stdlib.GetPoolConnector(pgxPool), pool: pgxPool})
+	pool.SetMaxIdleConns(0)
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}

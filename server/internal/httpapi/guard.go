@@ -3,7 +3,6 @@ package httpapi
 import (
 	"bytes"
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -142,8 +141,7 @@ func validateBody(c *gin.Context, input *openapi3filter.RequestValidationInput) 
 	return rejectNUL(c.Request.Body)
 }
 
-// bufferBody reads the body within the size limit. It refuses what the decoder would silently repair or drop:
-// invalid UTF-8 and data after the JSON value.
+// bufferBody reads the body within the size limit. It refuses invalid UTF-8, which decoding would silently repair.
 func bufferBody(c *gin.Context) error {
 	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, MaxBodyBytes))
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
@@ -154,9 +152,6 @@ func bufferBody(c *gin.Context) error {
 	}
 	if !utf8.Valid(body) {
 		return apperror.NewInvalidRequest("the request body is not valid UTF-8")
-	}
-	if c.ContentType() == gin.MIMEJSON && !json.Valid(body) {
-		return apperror.NewInvalidRequest("the request body is not valid JSON")
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
 	return nil

@@ -1,7 +1,6 @@
 package records
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
@@ -11,6 +10,7 @@ import (
 
 	"duedam/server/internal/api"
 	"duedam/server/internal/database"
+	"duedam/server/internal/fastjson"
 )
 
 // recordRow is a row of the records table.
@@ -29,7 +29,10 @@ func (recordRow) TableName() string {
 
 func (r recordRow) toRecord() (*record, error) {
 	decoded := &record{recordKey: recordKey{r.Entity, r.ID}, updatedAt: newTimestamp(r.UpdatedAt), isDeleted: r.IsDeleted}
-	err := errors.Join(json.Unmarshal(r.Fields, &decoded.fields), json.Unmarshal(r.FieldUpdatedAt, &decoded.fieldUpdatedAt))
+	err := errors.Join(
+		fastjson.Codec.Unmarshal(r.Fields, &decoded.fields),
+		fastjson.Codec.Unmarshal(r.FieldUpdatedAt, &decoded.fieldUpdatedAt),
+	)
 	if err != nil {
 		return nil, fmt.Errorf("decode %s %s: %w", r.Entity, r.ID, err)
 	}
@@ -40,9 +43,10 @@ func (r recordRow) toRecord() (*record, error) {
 type relatedKeys struct {
 	isRequested map[recordKey]bool
 	entities    []string
-	ids         []uuid.UUID
+	// ids are plain bytes because pgx would encode each uuid.UUID through its text form.
+	ids [][16]byte
 	// referencedIDs are the records whose referrers must be loaded.
-	referencedIDs []uuid.UUID
+	referencedIDs [][16]byte
 }
 
 func (k *relatedKeys) addKey(key recordKey) {

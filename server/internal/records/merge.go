@@ -2,7 +2,6 @@ package records
 
 import (
 	"fmt"
-	"math"
 	"net/http"
 	"slices"
 
@@ -12,9 +11,6 @@ import (
 
 // MaxRecordsPerEntity is the most live records of one entity that a user may have.
 const MaxRecordsPerEntity = 50_000
-
-// noTimestamp is older than any written value. Defaults and derived values have it.
-const noTimestamp = timestamp(math.MinInt64)
 
 var (
 	errNotDeletable = apperror.New(http.StatusConflict, "not_deletable",
@@ -108,32 +104,31 @@ func mergeFields(target *record, fields Fields, mutation api.Mutation, changedAt
 	identityFields := entityDefinitions[target.entity].identityFields
 
 	hasWinner := false
+	sentAt := changedAt.String()
 	for name, value := range fields {
-		sentAt := getSentTimestamp(mutation, name, changedAt)
-		storedAt, hasTimestamp := target.fieldUpdatedAt[name]
-		if !hasTimestamp {
-			storedAt = noTimestamp
+		if mutation.IsReupload {
+			sentAt = getReuploadedTimestamp(mutation, name, changedAt)
 		}
+		storedAt := target.fieldUpdatedAt[name]
 		if wins := sentAt > storedAt || (sentAt == storedAt && winsTies); !wins || slices.Contains(identityFields, name) {
 			continue
 		}
 		hasWinner = true
 		target.fields[name] = value
-		if sentAt != noTimestamp {
+		if sentAt != "" {
 			target.fieldUpdatedAt[name] = sentAt
 		}
 	}
 	return hasWinner
 }
 
-func getSentTimestamp(mutation api.Mutation, fieldName string, changedAt timestamp) timestamp {
-	if !mutation.IsReupload {
-		return changedAt
+// getReuploadedTimestamp returns "" for a default or derived value.
+func getReuploadedTimestamp(mutation api.Mutation, fieldName string, changedAt timestamp) string {
+	writtenAt, hasTimestamp := mutation.FieldUpdatedAt[fieldName]
+	if !hasTimestamp {
+		return ""
 	}
-	if writtenAt, hasTimestamp := mutation.FieldUpdatedAt[fieldName]; hasTimestamp {
-		return min(newTimestamp(writtenAt), changedAt)
-	}
-	return noTimestamp
+	return min(newTimestamp(writtenAt), changedAt).String()
 }
 
 // buildInitialRecord returns the record as it is before the sent fields are merged into it.

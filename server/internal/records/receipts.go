@@ -2,7 +2,6 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -11,6 +10,7 @@ import (
 
 	"duedam/server/internal/api"
 	"duedam/server/internal/database"
+	"duedam/server/internal/fastjson"
 )
 
 // ReceiptLifetime is how long a repeated mutationId returns its first result.
@@ -52,7 +52,7 @@ func saveReceipts(tx *gorm.DB, userID uuid.UUID, newReceipts receipts, now time.
 	}
 	mutationIDs, results := make([]string, 0, len(newReceipts)), make([][]byte, 0, len(newReceipts))
 	for mutationID, result := range newReceipts {
-		encoded, err := json.Marshal(result)
+		encoded, err := fastjson.Codec.Marshal(result)
 		if err != nil {
 			return fmt.Errorf("encode mutation result: %w", err)
 		}

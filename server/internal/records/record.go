@@ -13,7 +13,7 @@ import (
 // timestampLayout matches JavaScript's Date.prototype.toISOString.
 const timestampLayout = "2006-01-02T15:04:05.000Z"
 
-// timestamp is milliseconds since the Unix epoch. The year 1900 is the earliest that validation accepts.
+// timestamp is milliseconds since the Unix epoch.
 type timestamp int64
 
 func newTimestamp(instant time.Time) timestamp {
@@ -28,16 +28,6 @@ func (t timestamp) String() string {
 	return t.toTime().Format(timestampLayout)
 }
 
-func (t timestamp) MarshalText() ([]byte, error) {
-	return t.toTime().AppendFormat(nil, timestampLayout), nil
-}
-
-func (t *timestamp) UnmarshalText(text []byte) error {
-	instant, err := time.Parse(time.RFC3339, string(text))
-	*t = newTimestamp(instant)
-	return err
-}
-
 // Fields holds a record's values as decoded JSON: nil, bool, float64, string or []any.
 type Fields = map[string]any
 
@@ -50,10 +40,12 @@ type recordKey struct {
 // record is a live record or, when isDeleted is true, a tombstone without fields.
 type record struct {
 	recordKey
-	updatedAt      timestamp
-	isDeleted      bool
-	fields         Fields
-	fieldUpdatedAt map[string]timestamp
+	updatedAt timestamp
+	isDeleted bool
+	fields    Fields
+	// fieldUpdatedAt holds formatted timestamps, which sort chronologically. Defaults and derived values have no
+	// entry, so they read as "", which sorts before every timestamp.
+	fieldUpdatedAt map[string]string
 }
 
 // getString returns "" for a null field.

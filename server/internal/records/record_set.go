@@ -84,6 +84,6 @@ func (s *recordSet) saveTombstone(key recordKey, deletedAt timestamp) {
 	} else if !tombstone.isDeleted {
 		s.liveCounts[key.entity]--
 	}
-	tombstone.isDeleted, tombstone.fields, tombstone.fieldUpdatedAt = true, Fields{}, map[string]timestamp{}
+	tombstone.isDeleted, tombstone.fields, tombstone.fieldUpdatedAt = true, Fields{}, map[string]string{}
 	s.saveRecord(tombstone, deletedAt)
 }

@@ -1,7 +1,6 @@
 package records
 
 import (
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -9,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"duedam/server/internal/database"
+	"duedam/server/internal/fastjson"
 )
 
 // saveChangedRecords writes the set's changes in one statement, numbering them from lastRevision + 1.
@@ -29,10 +29,10 @@ func saveChangedRecords(tx *gorm.DB, set *recordSet, lastRevision int64) (int64,
 		updateTimes[index], deletedFlags[index] = changed.updatedAt.toTime(), changed.isDeleted
 
 		var err error
-		if fields[index], err = json.Marshal(changed.fields); err != nil {
+		if fields[index], err = fastjson.Codec.Marshal(changed.fields); err != nil {
 			return 0, fmt.Errorf("encode fields of %s %s: %w", changed.entity, changed.id, err)
 		}
-		if fieldTimestamps[index], err = json.Marshal(changed.fieldUpdatedAt); err != nil {
+		if fieldTimestamps[index], err = fastjson.Codec.Marshal(changed.fieldUpdatedAt); err != nil {
 			return 0, fmt.Errorf("encode field timestamps of %s %s: %w", changed.entity, changed.id, err)
 		}
 	}

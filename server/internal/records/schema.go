@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"maps"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
@@ -47,7 +48,7 @@ func (s entitySchemas) newRecord(key recordKey, updatedAt timestamp) *record {
 		recordKey:      key,
 		updatedAt:      updatedAt,
 		fields:         maps.Clone(s[key.entity].initialFields),
-		fieldUpdatedAt: map[string]timestamp{},
+		fieldUpdatedAt: map[string]string{},
 	}
 }
 
@@ -90,13 +91,13 @@ func validateField(property *openapi3.SchemaRef, value any) string {
 // normalizeValue gives equal instants and equal ids the same text.
 func normalizeValue(format string, value any) any {
 	text, isString := value.(string)
-	var instant timestamp
-	switch {
-	case isString && format == "uuid":
+	if isString && format == "uuid" {
 		return strings.ToLower(text)
-	case isString && format == "date-time" && instant.UnmarshalText([]byte(text)) == nil:
-		return instant.String()
-	default:
-		return value
 	}
+	if isString && format == "date-time" {
+		if instant, err := time.Parse(time.RFC3339, text); err == nil {
+			return newTimestamp(instant).String()
+		}
+	}
+	return value
 }

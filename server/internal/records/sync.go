@@ -20,6 +20,15 @@ const (
 // Sync applies the request's mutations in order and returns one page of the changes after its cursor.
 func (s *Service) Sync(ctx context.Context, userID uuid.UUID, request api.SyncRequest) (api.SyncResponse, error) {
 	response := api.SyncResponse{Results: []api.MutationResult{}, Changes: []api.Change{}}
+	// The commonest request has nothing to push or pull. It skips the row lock, whose commit writes to disk.
+	if len(request.Mutations) == 0 {
+		newest, err := s.GetCursor(ctx, userID)
+		if cursorText, _ := request.Cursor.Get(); err != nil || cursorText == newest {
+			response.Cursor = newest
+			return response, err
+		}
+	}
+
 	err := s.runTransaction(ctx, userID, func(transaction *userTransaction) (err error) {
 		var clientRevision int64
 		if cursorText, nullErr := request.Cursor.Get(); nullErr == nil {

@@ -33,6 +33,8 @@ const (
 	weakAmountCues   = cuePayVerb | cueAnyPlatform
 	// maxBareAmountCost requires the label of a number without a currency to be in its own clause.
 	maxBareAmountCost = 6
+	// maxAdjacentCost is the cost of a label that stands next to its amount.
+	maxAdjacentCost = 2
 )
 
 var (
@@ -98,6 +100,8 @@ func (d *document) interpretAmount(amount *amountToken, match labelMatch) labell
 	switch {
 	case after.isBefore(goodsSuffixes...):
 		labelled.role = amountGoods
+	case after.isBefore("현금", "cash", "in cash") && !cues.has(cueAnyCash|cueOtherAmount):
+		labelled.role = amountAllowance
 	case cues.has(cueAllowance) && after.isBefore("포함", "included"):
 	case after.isBefore(unrelatedSuffixes...), before.isAfter(unrelatedPrefixes...), cues.has(cueOtherAmount):
 	case !amount.hasCurrency && (match.term == nil || match.cost > maxBareAmountCost) && (!isAgreed || !d.cues.has(cueAnyCash|cueSponsorship)):
@@ -107,6 +111,8 @@ func (d *document) interpretAmount(amount *amountToken, match labelMatch) labell
 		labelled.role = amountAllowance
 	case cues.has(cueFee):
 		labelled.role = amountFee
+	case before.isAfter("plus", "+") && match.cost > maxAdjacentCost && d.cues.has(cueSponsorship):
+		labelled.role, labelled.isInferred = amountFee, true
 	case cues.has(cueGoods), isPriceNote(before, after):
 		labelled.role = amountGoods
 	case cues.has(weakAmountCues) && match.cost < costPreviousSentence, isAgreed, d.isSponsorshipFee(amount):

@@ -44,6 +44,7 @@ const (
 	cueGoods
 	cueOtherAmount // 예약금, 실수령, followers
 	cueTotal
+	cueAddition // 더해, plus
 
 	// What kind of campaign it is, and where it is posted.
 	cueArticle

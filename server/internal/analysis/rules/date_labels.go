@@ -110,7 +110,7 @@ func getDateLabelCost(t *term, date *dateToken) (int, bool) {
 	}
 	isLimit := date.bound == untilDate || date.bound == betweenDates
 	cost := 0
-	if !t.cues.has(strongDateCues) {
+	if !t.cues.has(strongDateCues) && (!isAppointment(date) || !t.cues.has(cueVisitHint)) {
 		cost += costWeakCue
 	}
 	if t.isPrecondition && (isLimit || t.start < date.start) {

@@ -21,6 +21,8 @@ type dateLabel struct {
 	// termCues holds the cues of the nearest term, compoundCues those of the whole label ("방문 및 리뷰 마감"),
 	// and cues those of the whole clause.
 	termCues, compoundCues, cues cue
+	// isTopic is true when the label introduces the date, as in "리뷰: 6/27".
+	isTopic bool
 }
 
 // interpretLabel turns the label that was found for date, if any, into its role.
@@ -29,7 +31,7 @@ func interpretLabel(text string, date *dateToken, match labelMatch, documentCues
 		return dateLabel{}
 	}
 	isLooselyLabelled := match.cost > maxAmbiguousCost && !match.getCues().has(cueAnyVisit) && !date.sentence.cues.has(cueUnrelated|cueAnyPosting)
-	if match.term == nil || isAppointment(date) && isLooselyLabelled {
+	if match.term == nil || (isAppointment(date) || isArrivalTime(date)) && isLooselyLabelled {
 		return inferLabelFromShape(date, documentCues)
 	}
 	isVague := date.first.isAmbiguous || date.first.form == formDayOffset
@@ -37,7 +39,7 @@ func interpretLabel(text string, date *dateToken, match labelMatch, documentCues
 		return dateLabel{}
 	}
 
-	label := dateLabel{cost: match.cost, termCues: match.term.cues, cues: match.term.cues | getClauseCues(&date.value)}
+	label := dateLabel{cost: match.cost, termCues: match.term.cues, isTopic: match.term.isTopic, cues: match.term.cues | getClauseCues(&date.value)}
 	label.compoundCues = getCompoundCues(text, match.term)
 	label.role = getRole(date, label)
 	isFromAnotherSentence := match.cost >= costPreviousSentence && match.term.start < date.sentence.start
@@ -75,7 +77,10 @@ func getRole(date *dateToken, label dateLabel) dateRole {
 		return getVisitRole(date, label)
 	case labelCues.has(cuePublishDate) && date.bound != untilDate && date.bound != betweenDates:
 		return rolePublication
-	case date.bound == fromDate:
+	case isAppointment(date) && !nearbyCues.has(cueDue|cueRelease|cueDraft|cueSubmit) && !label.isTopic:
+		// A day with a time is an appointment, even next to the word "리뷰".
+		return roleVisit
+	case date.bound == fromDate, date.bound == onDate && date.first.form == formWeekday && !nearbyCues.has(cueDue|cueRelease|cueDraft):
 		return roleNone
 	case date.bound == onDate && !date.isUpcoming && !nearbyCues.has(cueDue) && !date.isReplaced:
 		// "오늘 후기 잘 봤어요" and "6/5에 작성하신 리뷰" set no deadline.
@@ -129,6 +134,11 @@ func getVisitRole(date *dateToken, label dateLabel) dateRole {
 // maxStayNights is the longest range that is read as one hotel stay rather than as a visit window.
 const maxStayNights = 3
 
+// isArrivalTime reports whether date is like "오전 7시 30분까지": a morning hour is a time to arrive, seldom to post.
+func isArrivalTime(date *dateToken) bool {
+	return date.bound == untilDate && date.hasTime && date.time.minuteOfDay < 12*minutesPerHour
+}
+
 // inferLabelFromShape handles chat replies such as "금요일 7시 가능할까요?" and "26일까지 부탁드려요".
 func inferLabelFromShape(date *dateToken, documentCues cue) dateLabel {
 	next := date.sentence.next
@@ -139,7 +149,7 @@ func inferLabelFromShape(date *dateToken, documentCues cue) dateLabel {
 		return dateLabel{}
 	case isAppointment(date) && documentCues.has(cueAnyVisit|cueTrial|cueSponsorship|cueAnyPlatform|cueAnyPosting):
 		return dateLabel{role: roleVisit, cost: costUnlabelled}
-	case date.bound == onDate && isAccepted:
+	case date.bound == onDate && isAccepted, isArrivalTime(date) && documentCues.has(cueVenue):
 		return dateLabel{role: roleVisit, cost: costUnlabelled}
 	case date.bound == untilDate && isRequest && documentCues.has(cueAnyPosting|cueAnyPlatform|cueArticle):
 		return dateLabel{role: roleDeadline, cost: costUnlabelled}

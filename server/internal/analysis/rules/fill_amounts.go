@@ -69,6 +69,9 @@ func isSameItem(earlier, later labelledAmount, isCounteroffer bool) bool {
 	if earlier.item.platform != 0 && later.item.platform != 0 {
 		return earlier.item.platform == later.item.platform
 	}
+	if earlier.sentence == later.sentence && later.sentence.cues.has(cueAddition) && !earlier.isInferred && !later.isInferred {
+		return false
+	}
 	if isCounteroffer && earlier.sentence.lineStart != later.sentence.lineStart {
 		return true
 	}

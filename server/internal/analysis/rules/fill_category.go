@@ -10,7 +10,9 @@ import (
 func (d *document) fillKind() {
 	draft := &d.result.Draft
 	hasCash := draft.Fee != nil || draft.ManuscriptFee != nil
-	isAtVenue := d.venueTermCount > d.shippingTermCount
+	// One noun such as "호텔" may only describe a sponsor's product.
+	hasVenueEvidence := d.venueTermCount > 1 || d.cues.has(cueVisit|cueBooking) || !d.cues.has(cueSponsorship)
+	isAtVenue := hasVenueEvidence && d.venueTermCount > d.shippingTermCount
 
 	var kind string
 	switch {

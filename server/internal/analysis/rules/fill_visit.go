@@ -44,10 +44,13 @@ func (d *document) chooseVisit() *dateToken {
 	if len(visits) == 0 && len(options) > 0 {
 		return d.findAcceptedOption(options[len(options)-1])
 	}
+	if len(visits) == 0 {
+		return d.findVisitByElimination()
+	}
 	visit := d.chooseDate(preferMatching(visits, func(date *dateToken) bool {
 		return date.isReplacement || date.sentence.cues.has(cueAgreement) || d.isChat()
 	}))
-	if visit == nil || visit.hasTime {
+	if visit.hasTime {
 		return visit
 	}
 	// "토요일에 뵐게요" may confirm the "토요일 2시" of an earlier message.
@@ -59,14 +62,31 @@ func (d *document) chooseVisit() *dateToken {
 	return visit
 }
 
-// isDoubtfulVisit reports whether only a vague word such as "일정" or "미팅" makes date a visit, although the
-// date is past or the text is about a shipped product.
+// findVisitByElimination returns the only single day without any label, when the text speaks of a visit and
+// of a post and gives no visit period: "6월 19일에 두 분 맞으시죠? 후기는 방문 후 7일 이내예요".
+func (d *document) findVisitByElimination() *dateToken {
+	isVisitCampaign := d.venueTermCount > d.shippingTermCount && d.cues.has(cueAnyPosting|cueAnyPlatform) && !d.cues.has(cueChoice)
+	if !isVisitCampaign || len(d.listDates(roleVisitWindow)) > 0 {
+		return nil
+	}
+	unlabelled := slices.DeleteFunc(d.listDates(roleNone), func(date *dateToken) bool {
+		isVague := date.first.isAmbiguous || date.first.form == formDayOffset || date.firstDate.IsZero()
+		return date.bound != onDate || isVague || date.label.termCues != 0 || date.sentence.cues.has(cueUnrelated|cueHours)
+	})
+	if len(unlabelled) != 1 || !unlabelled[0].sentence.cues.has(cueVenue|cueTrial|cueAgreement) {
+		return nil
+	}
+	return unlabelled[0]
+}
+
+// isDoubtfulVisit reports whether only a vague word such as "일정" or "미팅" makes date a visit, although it
+// is just "오늘" or the text is not mainly about a venue.
 func (d *document) isDoubtfulVisit(date *dateToken) bool {
 	if date.label.cues.has(cueVisit | cueBooking) {
 		return false
 	}
-	isPast := date.firstDate.Before(d.today) && !date.sentence.cues.has(cueVenue|cueTrial|cueAnyPosting)
-	return isPast || !date.hasTime && d.shippingTermCount > d.venueTermCount
+	isToday := date.first.form == formDayOffset && date.first.offset == 0
+	return !date.hasTime && (isToday || d.venueTermCount <= d.shippingTermCount)
 }
 
 // isOption reports whether date is one of several days on offer: "8/17, 8/18 중에", "June 3 or June 4".

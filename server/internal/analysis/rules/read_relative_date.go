@@ -8,7 +8,7 @@ func readMonthRelativeDate(c *cursor) (dateExpression, bool) {
 		return dateExpression{month: 12, day: lastDayOfMonth, hasYearOffset: true, isAmbiguous: true}, true
 	}
 	date := dateExpression{form: formMonthOffset, day: lastDayOfMonth}
-	if c.accept("월말", "말일", "month-end", "month end") {
+	if c.accept("월말", "말일", "month-end", "month end", "the month is out", "the month ends") {
 		return date, true
 	}
 	var isRead bool

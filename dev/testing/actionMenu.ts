@@ -18,5 +18,5 @@ export async function chooseMenuAction(label: string): Promise<void> {
   }
   const [{ options }, onSelect] = showIosActionSheet.mock.lastCall!;
   if (!options.includes(label)) throw new Error(`The menu has no action "${label}": ${options.join(', ')}`);
-  await act(async () => onSelect(options.indexOf(label)));
+  await act(async () => void onSelect(options.indexOf(label)));
 }

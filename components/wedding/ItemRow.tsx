@@ -49,18 +49,20 @@ export function ItemRow({ item, handle }: { item: WeddingItem; handle: ReactNode
           >
             {title}
           </Text>
-          {detail !== '' && (
-            <Text variant="caption" color="mutedText">
-              {detail}
-            </Text>
+          {(detail !== '' || isLinked) && (
+            <View style={styles.details}>
+              {detail !== '' && (
+                <Text variant="caption" color="mutedText" style={styles.detailText}>
+                  {detail}
+                </Text>
+              )}
+              {isLinked && <Badge label={t('wedding.sponsored')} tone="publication" icon="link-variant" />}
+            </View>
           )}
         </View>
-        <View style={styles.badges}>
-          {hasCountdown && (
-            <Badge label={formatDDay(dueDate, today)} tone={dueDate < today ? 'danger' : 'wedding'} />
-          )}
-          {isLinked && <Badge label={t('wedding.sponsored')} tone="publication" icon="link-variant" />}
-        </View>
+        {hasCountdown && (
+          <Badge label={formatDDay(dueDate, today)} tone={dueDate < today ? 'danger' : 'wedding'} />
+        )}
       </Touchable>
       {handle}
     </View>
@@ -80,5 +82,12 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   doneTitle: { textDecorationLine: 'line-through' },
-  badges: { alignItems: 'flex-end', gap: SPACING.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  detailText: { flexShrink: 1 },
 });

@@ -122,7 +122,8 @@ describe('the wedding date', () => {
     fireEvent.press(screen.getByText(/결혼식까지/));
     fireEvent(screen.getByTestId('date-time-picker'), 'change', '2027-12-25');
     fireEvent.press(await screen.findByText(answer));
-    await waitFor(() => expect(getSettings(device.getRecords()).weddingDate).toBe('2027-12-25'));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    expect(getSettings(device.getRecords()).weddingDate).toBe('2027-12-25');
     expect(device.getRecords().weddingItem.get(item.id)?.dueDate).toBe(dueDate);
   });
 });

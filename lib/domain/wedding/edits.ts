@@ -72,10 +72,6 @@ export function planItemUnlink(records: RecordSet, itemId: string): Edit[] {
   return campaign ? planCampaignLink(campaign.id, null) : [];
 }
 
-export function planWeddingDateUpdate(userId: string, weddingDate: DateString | null): Edit {
-  return { entity: 'settings', id: userId, operation: 'upsert', fields: { weddingDate } };
-}
-
 /** Moves the due date of each open item by as many days as the wedding moved. */
 export function planDueDateShift(records: RecordSet, previousDate: DateString, nextDate: DateString): Edit[] {
   const dayCount = countDaysBetween(previousDate, nextDate);

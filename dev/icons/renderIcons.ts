@@ -1,6 +1,7 @@
 /** Renders the PNG files in assets/images from logo.svg. Run with `npx tsx dev/icons/renderIcons.ts`. */
-import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+
+import { chromium } from '@playwright/test';
 
 import { findChromium } from '@/e2e/support/findChromium';
 import { PALETTES } from '@/lib/theme/palette';

@@ -1,8 +1,9 @@
 /** Writes the gallery page, and a screenshot of each of its sections, to screenshots/widgets/. */
-import { chromium } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+
+import { chromium } from '@playwright/test';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { findChromium } from '@/e2e/support/findChromium';

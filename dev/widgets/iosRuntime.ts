@@ -1,7 +1,8 @@
-import { transformFileSync } from '@babel/core';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import vm from 'node:vm';
+
+import { transformFileSync } from '@babel/core';
 
 import type { ColorScheme } from '@/lib/theme/palette';
 import type { WidgetSize } from '@/lib/widget/view';

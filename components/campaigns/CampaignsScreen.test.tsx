@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { recordListRowRenders } from '@/dev/testing/recordListRowRenders';
 import { buildCampaign, buildRecordSet } from '@/dev/testing/recordBuilders';
+import { recordListRowRenders } from '@/dev/testing/recordListRowRenders';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createCampaignEdit } from '@/lib/domain/campaignEdits';
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { recordListRowRenders } from '@/dev/testing/recordListRowRenders';
 import {
   buildCampaign,
   buildRecordSet,
@@ -9,6 +8,7 @@ import {
   buildWeddingItem,
   buildWeddingCategory,
 } from '@/dev/testing/recordBuilders';
+import { recordListRowRenders } from '@/dev/testing/recordListRowRenders';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createCampaignEdit } from '@/lib/domain/campaignEdits';
 import { toEpochMs, toInstant } from '@/lib/domain/dates';

@@ -6,9 +6,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionHeading';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
+import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
 import { useTranslator } from '@/hooks/useTranslator';
 import { REMINDER_LEAD_HOURS, type ReminderLeadHours } from '@/lib/domain/records';
@@ -40,16 +39,8 @@ function PermissionNotice(): ReactElement | null {
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslator();
   const { reminderLeadHours } = useSettings();
-  const userId = useSession((session) => session.user?.id);
-  const saveEdits = useSaveEdits();
+  const saveSettings = useSaveSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function saveLeadTime(hours: ReminderLeadHours): void {
-    if (userId === undefined) return;
-    void saveEdits([
-      { entity: 'settings', id: userId, operation: 'upsert', fields: { reminderLeadHours: hours } },
-    ]);
-  }
 
   return (
     <Section title={t('reminders.title')}>
@@ -68,7 +59,7 @@ export function ReminderSettings(): ReactElement {
           message={t('reminders.explanation')}
           options={REMINDER_LEAD_HOURS.map((hours) => ({ value: hours, label: formatLeadTime(t, hours) }))}
           value={reminderLeadHours}
-          onChange={saveLeadTime}
+          onChange={(hours) => saveSettings({ reminderLeadHours: hours })}
           onDismiss={() => setIsSheetOpen(false)}
         />
       )}

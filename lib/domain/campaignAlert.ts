@@ -1,13 +1,13 @@
 import { isBookingNeeded, isDateNeeded } from './agenda';
 import { getNextEvent } from './campaignList';
 import type { DateString } from './dates';
-import { isEventOverdue, type EventType } from './events';
+import { isEventOverdue, type CampaignEvent } from './events';
 import type { Campaign, RecordSet } from './records';
 import { isCampaignFinished, isSettlementOverdue, listCampaignSettlements } from './settlements';
 
 /** The one thing that a campaign's card points out. It is flat, so that a shallow comparison detects a change. */
 export type CampaignAlert =
-  | { type: 'event'; eventType: EventType; date: DateString; isOverdue: boolean }
+  | { type: 'event'; eventType: CampaignEvent['type']; date: DateString; isOverdue: boolean }
   | { type: 'needsBooking' | 'needsDate' | 'awaitingPayment' | 'latePayment' };
 
 export function getCampaignAlert(

@@ -17,7 +17,7 @@ export interface CampaignFilter {
 export interface CampaignList {
   campaigns: Campaign[];
   /** How many campaigns these status filters would list with the same query and kind. */
-  counts: Record<'all' | 'active' | 'applied' | 'finished', number>;
+  counts: Record<'active' | 'applied' | 'finished', number>;
 }
 
 /** Returns the open event to act on first. A past visit comes last, because it hides the deadline after it. */
@@ -78,30 +78,31 @@ function listCampaigns(records: RecordSet): readonly Campaign[] {
 /** Lists active campaigns by urgency, followed by finished and cancelled ones, most recent first. */
 export function getCampaignList(records: RecordSet, today: DateString, filter: CampaignFilter): CampaignList {
   const { query, status, kind } = filter;
-  const counts = { all: 0, active: 0, applied: 0, finished: 0 };
+  const found = searchCampaigns(listCampaigns(records), query);
+  const matches = kind === null ? found : found.filter((campaign) => campaign.kind === kind);
+
   const active: Campaign[] = [];
-  const closed: Campaign[] = [];
-
-  searchCampaigns(listCampaigns(records), query).forEach((campaign) => {
-    if (kind !== null && campaign.kind !== kind) return;
-    const isFinished = isCampaignFinished(records, campaign);
-    const isActive = !isFinished && campaign.status !== 'cancelled';
-    counts.all += 1;
-    if (campaign.status === 'applied') counts.applied += 1;
-    if (isActive) counts.active += 1;
-    if (isFinished) counts.finished += 1;
-
-    const isListed =
-      status === 'active'
-        ? isActive
-        : status === 'finished'
-          ? isFinished
-          : status === 'all' || status === campaign.status;
-    if (isListed) (isActive ? active : closed).push(campaign);
+  const finished: Campaign[] = [];
+  const cancelled: Campaign[] = [];
+  matches.forEach((campaign) => {
+    if (campaign.status === 'cancelled') cancelled.push(campaign);
+    else if (campaign.status === 'settled' || isCampaignFinished(records, campaign)) finished.push(campaign);
+    else active.push(campaign);
   });
 
+  function listFilteredCampaigns(): Campaign[] {
+    if (status === 'active') return sortByUrgency(records, active, today);
+    if (status === 'finished') return sortByActivityDateDescending(finished);
+    const filterByStatus = (campaigns: Campaign[]): Campaign[] =>
+      status === 'all' ? campaigns : campaigns.filter((campaign) => campaign.status === status);
+    return sortByUrgency(records, filterByStatus(active), today).concat(
+      sortByActivityDateDescending(filterByStatus(finished.concat(cancelled))),
+    );
+  }
+
+  const appliedCount = active.filter((campaign) => campaign.status === 'applied').length;
   return {
-    campaigns: sortByUrgency(records, active, today).concat(sortByActivityDateDescending(closed)),
-    counts,
+    campaigns: listFilteredCampaigns(),
+    counts: { active: active.length, applied: appliedCount, finished: finished.length },
   };
 }

@@ -17,6 +17,7 @@ test.each([
   ['initial consonants that the keyboard merged', '가습기 체험', 'ㄳㄱ'],
   ['a query without the spaces of the title', '연남 브런치 카페', '연남브런치'],
   ['a query with extra spaces', '무선청소기', ' 무선  청소기 '],
+  ['a pasted query with a zero-width space', '카페', '카\u200b페'],
   ['another case', 'Café Visit', 'CAFÉ vISIT'],
   ['an NFD query', '카페 café', '카페 café'.normalize('NFD')],
   ['an NFD title', '카페 café'.normalize('NFD'), '카페 café'],
@@ -38,6 +39,10 @@ test.each([
   ['a wildcard', '.*'],
 ])('does not find %s', (_description, query) => {
   expect(searchTitles(['카페'], query)).toEqual([]);
+});
+
+test('a pasted page of text finds nothing', () => {
+  expect(searchTitles(['카페'], 'ㅋ페'.repeat(50_000))).toEqual([]);
 });
 
 test('an exact match hides the matches of an unfinished syllable', () => {

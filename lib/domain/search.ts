@@ -27,6 +27,8 @@ const COMPOUND_CONSONANTS: Record<string, string> = {
   ㅀ: 'ㄹㅎ',
   ㅄ: 'ㅂㅅ',
 };
+/** No field is this long, and a much longer pattern exceeds the regular expression engine's limits. */
+const MAX_QUERY_LENGTH = 500;
 const ANY_SPACES = '\\s*';
 
 function formatCodeRange(firstCode: number, count: number): string {
@@ -61,7 +63,7 @@ function buildComposingPattern(character: string): string {
 /** NFKC composes decomposed Hangul, folds full-width letters and maps ㅋ to the initial consonant U+110F. */
 function splitQuery(query: string): string[] {
   const expandedQuery = [...query].map((character) => COMPOUND_CONSONANTS[character] ?? character).join('');
-  return [...expandedQuery.normalize('NFKC').replace(/\s/g, '')];
+  return [...expandedQuery.normalize('NFKC').replace(/[\s\u200b]/g, '')];
 }
 
 const searchTextCache = new WeakMap<readonly Searchable[], string[]>();
@@ -94,6 +96,7 @@ export function searchCampaigns<T extends Searchable>(campaigns: readonly T[], q
   const characters = splitQuery(query);
   const lastCharacter = characters.at(-1);
   if (lastCharacter === undefined) return campaigns;
+  if (characters.length > MAX_QUERY_LENGTH) return [];
 
   const patterns = characters.map(buildCharacterPattern);
   const exactMatches = findMatches(campaigns, patterns);

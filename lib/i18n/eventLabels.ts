@@ -79,7 +79,7 @@ export function getAlertBadge(
   switch (alert.type) {
     case 'event':
       return {
-        label: `${t(`eventType.${alert.eventType}`)} ${formatDDay(alert.date, today)}`,
+        label: t(`agenda.badge_${alert.eventType}`, { dDay: formatDDay(alert.date, today) }),
         tone: getEventTone(alert.eventType, alert.isOverdue),
       };
     case 'needsBooking':

@@ -43,7 +43,7 @@ export const campaignList = defineMessages({
     clearSearch: 'Clear search',
     all: 'All',
     active: 'Active',
-    finished: 'Finished',
+    finished: 'Done',
     visitedOrReceived: 'Visited or received',
     status: 'Status',
     kind: 'Kind',

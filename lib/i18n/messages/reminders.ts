@@ -23,7 +23,7 @@ export const reminders = defineMessages({
     leadTime: '미리 알림',
     leadHours: '%{count}시간 전',
     leadDays: '%{count}일 전',
-    explanation: '마감과 발행은 오후 6시, 시간을 정하지 않은 방문은 낮 12시를 기준으로 알려 드려요.',
+    explanation: '마감과 발행은 오후 6시, 시간을 정하지 않은 방문은 정오를 기준으로 알려 드려요.',
     promptTitle: '잊지 않게 알려 드릴까요?',
     promptMessage: '방문과 마감이 다가올 때, 입금이 늦어질 때 알림을 보내 드려요.',
     enable: '알림 켜기',

@@ -65,7 +65,7 @@ export function useSaveCampaign({ campaignId, initialFields, isSelectionNotice }
       return (await saveEdits(edits)) ? newCampaignId : null;
     }
 
-    const changes = getCampaignFormChanges(initialValues, output);
+    const changes = getCampaignFormChanges(initialFields, initialValues, output);
     const edits = [
       ...planCampaignUpdate(records, campaign, changes.fields),
       ...planPlatformDeadlines(records, campaign.id, changes.platformDeadlines),

@@ -47,8 +47,15 @@ test('the changes leave out untouched fields that the schema would normalize', (
     fee: 30_000,
   });
   const output = campaignFormSchema.parse({ ...initialValues, fee: '3만', notes: '주차 가능' });
-  expect(getCampaignFormChanges(initialValues, output)).toEqual({
+  expect(getCampaignFormChanges({}, initialValues, output)).toEqual({
     fields: { notes: '주차 가능' },
     platformDeadlines: {},
   });
+});
+
+test('correcting a stored value that the form refuses changes only that field', () => {
+  const campaign = buildCampaign({ contactPhone: '카톡 문의', expectedPaymentDate: '2027-07-10' });
+  const initialValues = createCampaignFormValues(campaign);
+  const output = campaignFormSchema.parse({ ...initialValues, contactPhone: '' });
+  expect(getCampaignFormChanges(campaign, initialValues, output).fields).toEqual({ contactPhone: null });
 });

@@ -118,15 +118,17 @@ export function createCampaignFormValues(
 
 /**
  * Returns what the user changed since the form opened. Both sides go through the schema, so that
- * an untouched field is never sent and cannot overwrite an edit from another device.
+ * an untouched field is never sent and cannot overwrite an edit from another device. When the stored
+ * values do not pass the schema, the comparison is with `initialFields` as they are.
  */
 export function getCampaignFormChanges(
+  initialFields: Partial<CampaignFields>,
   initialValues: CampaignFormValues,
   output: CampaignFormOutput,
 ): { fields: Partial<CampaignFields>; platformDeadlines: DeadlinesByPlatform } {
   const baseline = campaignFormSchema.safeParse(initialValues).data;
   return {
-    fields: pickChangedFields(baseline?.fields ?? {}, output.fields),
+    fields: pickChangedFields(baseline?.fields ?? initialFields, output.fields),
     platformDeadlines: pickChangedFields(initialValues.platformDeadlines, output.platformDeadlines),
   };
 }

@@ -4,7 +4,7 @@ import { getAutomaticSettlementId } from '@/lib/domain/recordIds';
 import type { CampaignFields } from '@/lib/domain/records';
 
 import type { AppDriver } from '../support/AppDriver';
-import { getRow, openCampaign, openMenuAction, selectStep } from '../support/campaignActions';
+import { getLabelledRow, openCampaign, openMenuAction, selectStep } from '../support/campaignActions';
 import type { Scenes } from '../support/scenes';
 
 type Fields = Partial<CampaignFields> & { title: string };
@@ -136,7 +136,7 @@ export const scenes: Scenes = {
   },
   async platformPost(app) {
     await showProduct(app);
-    await getRow(app, app.t('platform.instagram')).click();
+    await getLabelledRow(app, app.t('platform.instagram')).click();
   },
   async notice(app) {
     await showProduct(app);

@@ -16,7 +16,7 @@ export async function openCampaign(
 }
 
 /** Finds a row by its label. When a sheet has the same label as the screen under it, this is the sheet's row. */
-export function getRow(app: AppDriver, label: string): Locator {
+export function getLabelledRow(app: AppDriver, label: string): Locator {
   return app.page
     .getByRole('button')
     .filter({ has: app.page.getByText(label, { exact: true }) })

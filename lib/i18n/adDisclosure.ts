@@ -8,12 +8,15 @@ function hasFinalConsonant(word: string): boolean {
   return /[\u11A8-\u11C2]$/.test(word.normalize('NFD'));
 }
 
-function joinNouns(nouns: string[], language: Language): string {
+/** Joins `nouns` into the object of a sentence. In Korean that includes the object particle. */
+function formatObjectList(nouns: string[], language: Language): string {
   const lastNoun = nouns.at(-1) ?? '';
   const otherNouns = nouns.slice(0, -1).join(', ');
-  if (otherNouns === '') return lastNoun;
-  if (language === 'en') return `${otherNouns} and ${lastNoun}`;
-  return `${otherNouns}${hasFinalConsonant(otherNouns) ? '과' : '와'} ${lastNoun}`;
+  if (language === 'en') return otherNouns === '' ? lastNoun : `${otherNouns} and ${lastNoun}`;
+
+  const lastObject = lastNoun + (hasFinalConsonant(lastNoun) ? '을' : '를');
+  if (otherNouns === '') return lastObject;
+  return `${otherNouns}${hasFinalConsonant(otherNouns) ? '과' : '와'} ${lastObject}`;
 }
 
 /** Returns the line for the top of a post, which names the sponsor and everything received. */
@@ -23,9 +26,8 @@ export function formatAdDisclosure(
   campaign: Campaign,
 ): string {
   const nouns = listBenefits(records, campaign).map((benefit) => t(`disclosure.benefit_${benefit}`));
-  const benefits = joinNouns(nouns, language);
-  const parameters = { benefits, particle: hasFinalConsonant(benefits) ? '을' : '를' };
+  const benefits = formatObjectList(nouns, language);
   return campaign.brand === null
-    ? t('disclosure.withoutSponsor', parameters)
-    : t('disclosure.withSponsor', { ...parameters, sponsor: campaign.brand });
+    ? t('disclosure.withoutSponsor', { benefits })
+    : t('disclosure.withSponsor', { benefits, sponsor: campaign.brand });
 }

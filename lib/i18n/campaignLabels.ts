@@ -1,3 +1,4 @@
+import { isAwaitingStep } from '@/lib/domain/campaignSteps';
 import { getSeoulDate, getSeoulTime } from '@/lib/domain/dates';
 import type { Campaign, CampaignStep, RecordSet } from '@/lib/domain/records';
 import { hasVenueVisit } from '@/lib/domain/status';
@@ -40,4 +41,11 @@ export function formatDeadlineRule(t: Translate, campaign: Campaign): string | n
   const count = campaign.deadlineOffsetDays;
   if (count === null) return null;
   return t(hasVenueVisit(campaign) ? 'campaignDetail.afterVisit' : 'campaignDetail.afterDelivery', { count });
+}
+
+/** Asks for a deadline only while there is still something to post. */
+export function formatMissingDeadline(t: Translate, campaign: Campaign): string {
+  return t(
+    isAwaitingStep(campaign.status, 'published') ? 'campaignDetail.noDeadline' : 'campaignDetail.noDate',
+  );
 }

@@ -5,18 +5,22 @@ import { RowsCard } from '@/components/ui/Card';
 import { DateField, TimeField } from '@/components/ui/form/PickerField';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useRecords } from '@/hooks/useRecords';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { createVisit, getRelativeDeadline, planBooking, splitVisit } from '@/lib/domain/campaignEdits';
 import type { DateString } from '@/lib/domain/dates';
+import { getTelUrl } from '@/lib/domain/parsers/phone';
 import { listPlatformDeadlines } from '@/lib/domain/platformPosts';
 import type { Campaign } from '@/lib/domain/records';
 import { isDeadlineBeforeVisit, isOutsideVisitWindow } from '@/lib/domain/scheduleWarnings';
 import { formatVisitConflicts } from '@/lib/i18n/campaignLabels';
 import { listVisitShortcuts } from '@/lib/i18n/dateShortcuts';
 import { formatVisitWindow } from '@/lib/i18n/eventLabels';
+
+import { ButtonRow } from '../ButtonRow';
 
 export function BookingSheet({
   campaign,
@@ -30,6 +34,7 @@ export function BookingSheet({
   const records = useRecords();
   const today = useToday();
   const saveEdits = useSaveEdits();
+  const openLink = useOpenLink();
   const [date, setDate] = useState(splitVisit(campaign).visitDate);
   const [time, setTime] = useState(splitVisit(campaign).visitTime);
 
@@ -40,7 +45,7 @@ export function BookingSheet({
       ? [{ deadline }]
       : listPlatformDeadlines(records, { ...campaign, deadline });
   const hasEarlierDeadline = deadlines.some((entry) => isDeadlineBeforeVisit(entry.deadline, date));
-  const { visitWindowStart } = campaign;
+  const { visitWindowStart, contactPhone } = campaign;
 
   async function saveBooking(visitDate: DateString): Promise<void> {
     const message = relativeDeadline
@@ -55,11 +60,24 @@ export function BookingSheet({
       message={formatVisitWindow(translator, campaign) ?? undefined}
       onDismiss={onDismiss}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={date === null}
-          onPress={() => date && saveBooking(date)}
-        />
+        <ButtonRow
+          secondary={
+            contactPhone && (
+              <Button
+                variant="secondary"
+                icon="phone-outline"
+                label={t('campaignDetail.call')}
+                onPress={() => openLink(getTelUrl(contactPhone))}
+              />
+            )
+          }
+        >
+          <Button
+            label={t('common.save')}
+            isDisabled={date === null}
+            onPress={() => date && saveBooking(date)}
+          />
+        </ButtonRow>
       }
     >
       <RowsCard>

@@ -13,6 +13,7 @@ import { useStepRequest } from '@/hooks/useStepperSheet';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
+import { hasReachedStep } from '@/lib/domain/status';
 
 import { MissingCampaignScreen } from '../MissingCampaignScreen';
 import { GuideSection } from './GuideSection';
@@ -32,6 +33,8 @@ function CampaignDetail({ campaign, onDeleteChange }: CampaignDetailProps): Reac
   const requestStep = useStepRequest();
   const syncNow = useSyncState((state) => state.syncNow);
   const selectStep = (step: CampaignStep): void => requestStep(campaign.id, step);
+  // After publication the payment matters more than the guide.
+  const isPublished = hasReachedStep(campaign.status, 'published');
 
   return (
     <ScrollScreen
@@ -43,6 +46,7 @@ function CampaignDetail({ campaign, onDeleteChange }: CampaignDetailProps): Reac
       <SummaryCard campaign={campaign} onSelectStep={selectStep} />
       <ScheduleSection campaign={campaign} />
       <PostSection campaign={campaign} onLastTick={() => selectStep('published')} />
+      {isPublished && <SettlementBlock campaign={campaign} />}
       <GuideSection campaign={campaign} />
       {campaign.notes !== null && (
         <Section title={t('campaignField.notes')}>
@@ -51,7 +55,7 @@ function CampaignDetail({ campaign, onDeleteChange }: CampaignDetailProps): Reac
           </Card>
         </Section>
       )}
-      <SettlementBlock campaign={campaign} />
+      {!isPublished && <SettlementBlock campaign={campaign} />}
       <WeddingLinkSection campaign={campaign} />
     </ScrollScreen>
   );

@@ -109,6 +109,7 @@ export function GuideSection({ campaign }: { campaign: Campaign }): ReactElement
             icon="book-open-outline"
             title={t('campaignDetail.openGuide')}
             detail={formatUrl(guideUrl)}
+            maxDetailLines={1}
             hasChevron
             onPress={() => openLink(guideUrl)}
           />

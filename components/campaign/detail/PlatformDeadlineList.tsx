@@ -11,6 +11,8 @@ import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { isAwaitingStep } from '@/lib/domain/campaignSteps';
+import { countDaysBetween } from '@/lib/domain/dates';
+import { MAX_DATE } from '@/lib/domain/limits';
 import { formatUrl } from '@/lib/domain/parsers/url';
 import {
   isPublishedAfterDeadline,
@@ -19,7 +21,7 @@ import {
 } from '@/lib/domain/platformPosts';
 import type { Campaign, Platform } from '@/lib/domain/records';
 import { isLastUntickedPlatform, planPlatformTick } from '@/lib/domain/stepChange';
-import { formatDeadlineRule } from '@/lib/i18n/campaignLabels';
+import { formatDeadlineRule, formatMissingDeadline } from '@/lib/i18n/campaignLabels';
 import { formatDDay } from '@/lib/i18n/formatters';
 import { getPlatformLabel } from '@/lib/i18n/labels';
 import { getEventTone } from '@/lib/theme/eventAppearance';
@@ -30,6 +32,11 @@ const PLATFORM_ICONS: Record<Platform, IconName> = {
   youtube: 'youtube',
   other: 'web',
 };
+
+/** Soonest first; a platform without a deadline comes last. */
+function compareDeadlines(first: PlatformDeadline, second: PlatformDeadline): number {
+  return countDaysBetween(second.deadline ?? MAX_DATE, first.deadline ?? MAX_DATE);
+}
 
 interface PlatformDeadlineListProps {
   campaign: Campaign;
@@ -71,40 +78,42 @@ export function PlatformDeadlineList({
       return t(isSubmission ? 'campaignDetail.submittedOn' : 'campaignDetail.postedOn', { date });
     }
     return deadline === null
-      ? (formatDeadlineRule(t, campaign) ?? t('campaignDetail.noDeadline'))
+      ? (formatDeadlineRule(t, campaign) ?? formatMissingDeadline(t, campaign))
       : formatDate(deadline);
   }
 
   return (
     <RowsCard>
-      {listPlatformDeadlines(records, campaign).map((entry) => {
-        const { platform, deadline, postUrl, completedDate } = entry;
-        const label = getPlatformLabel(t, campaign, platform);
-        const isOpen = completedDate === null && isAwaitingStep(campaign.status, 'published');
-        const tone = isOpen ? getEventTone('deadline', deadline !== null && deadline < today) : 'neutral';
-        return (
-          <ListRow
-            key={platform}
-            title={label}
-            detail={[formatState(entry), postUrl && formatUrl(postUrl)].filter(Boolean).join('\n')}
-            icon={PLATFORM_ICONS[platform]}
-            tone={tone}
-            onPress={onPressPlatform && (() => onPressPlatform(platform))}
-            trailing={
-              isOpen && deadline !== null && <Badge tone={tone} label={formatDDay(deadline, today)} />
-            }
-            trailingControl={
-              <Checkbox
-                label={t(isSubmission ? 'campaignDetail.tickSubmitted' : 'campaignDetail.tickPosted', {
-                  platform: label,
-                })}
-                isChecked={completedDate !== null}
-                onChange={(isChecked) => setTicked(platform, isChecked)}
-              />
-            }
-          />
-        );
-      })}
+      {listPlatformDeadlines(records, campaign)
+        .sort(compareDeadlines)
+        .map((entry) => {
+          const { platform, deadline, postUrl, completedDate } = entry;
+          const label = getPlatformLabel(t, campaign, platform);
+          const isOpen = completedDate === null && isAwaitingStep(campaign.status, 'published');
+          const tone = isOpen ? getEventTone('deadline', deadline !== null && deadline < today) : 'neutral';
+          return (
+            <ListRow
+              key={platform}
+              title={label}
+              detail={[formatState(entry), postUrl && formatUrl(postUrl)].filter(Boolean).join('\n')}
+              icon={PLATFORM_ICONS[platform]}
+              tone={tone}
+              onPress={onPressPlatform && (() => onPressPlatform(platform))}
+              trailing={
+                isOpen && deadline !== null && <Badge tone={tone} label={formatDDay(deadline, today)} />
+              }
+              trailingControl={
+                <Checkbox
+                  label={t(isSubmission ? 'campaignDetail.tickSubmitted' : 'campaignDetail.tickPosted', {
+                    platform: label,
+                  })}
+                  isChecked={completedDate !== null}
+                  onChange={(isChecked) => setTicked(platform, isChecked)}
+                />
+              }
+            />
+          );
+        })}
     </RowsCard>
   );
 }

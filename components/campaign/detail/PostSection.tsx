@@ -64,6 +64,7 @@ export function PostSection({ campaign, onLastTick }: PostSectionProps): ReactEl
           title={t('campaignField.postUrl')}
           detail={postUrl ? formatUrl(postUrl) : t('campaignDetail.addPostUrl')}
           onPress={() => setSheet({ platform: null })}
+          maxDetailLines={postUrl ? 1 : undefined}
           hasChevron={!postUrl}
           trailingControl={
             postUrl && (

@@ -20,7 +20,12 @@ import { hasPlatformDeadlines } from '@/lib/domain/platformPosts';
 import type { Campaign } from '@/lib/domain/records';
 import { hasDeadlineBeforeVisit } from '@/lib/domain/scheduleWarnings';
 import { hasVenueVisit } from '@/lib/domain/status';
-import { formatDeadlineRule, formatVisit, formatVisitConflicts } from '@/lib/i18n/campaignLabels';
+import {
+  formatDeadlineRule,
+  formatMissingDeadline,
+  formatVisit,
+  formatVisitConflicts,
+} from '@/lib/i18n/campaignLabels';
 import { formatVisitWindow } from '@/lib/i18n/eventLabels';
 import { getPlatformListLabel, joinDetails } from '@/lib/i18n/labels';
 import { EVENT_ICONS, getEventTone } from '@/lib/theme/eventAppearance';
@@ -66,7 +71,8 @@ function VisitRow({ campaign, onBook }: { campaign: Campaign; onBook(): void }):
     );
   }
 
-  const rowProps: Partial<ListRowProps> = isAwaitingStep(campaign.status, 'visited')
+  const isVisitAhead = isAwaitingStep(campaign.status, 'visited');
+  const rowProps: Partial<ListRowProps> = isVisitAhead
     ? { trailingControl: <BookButton onPress={onBook} /> }
     : { onPress: onBook };
   return (
@@ -74,7 +80,7 @@ function VisitRow({ campaign, onBook }: { campaign: Campaign; onBook(): void }):
       campaign={campaign}
       type="visitWindowEnd"
       title={t('eventType.visit')}
-      detail={visitWindow ?? t('campaignDetail.noVisit')}
+      detail={visitWindow ?? t(isVisitAhead ? 'campaignDetail.noVisit' : 'campaignDetail.noDate')}
       {...rowProps}
     />
   );
@@ -133,7 +139,8 @@ export function ScheduleSection({ campaign }: { campaign: Campaign }): ReactElem
                 : t('eventType.deadline')
             }
             detail={
-              joinDetails(deadline && formatDate(deadline), deadlineRule) || t('campaignDetail.noDeadline')
+              joinDetails(deadline && formatDate(deadline), deadlineRule) ||
+              formatMissingDeadline(t, campaign)
             }
             onPress={() => setEditedField('deadline')}
           />
@@ -152,6 +159,7 @@ export function ScheduleSection({ campaign }: { campaign: Campaign }): ReactElem
             icon="party-popper"
             title={t('campaignField.selectedDate')}
             detail={formatDate(selectedDate)}
+            hasChevron
             onPress={() => setEditedField('selectedDate')}
           />
         )}

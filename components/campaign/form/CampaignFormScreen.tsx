@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
@@ -11,8 +10,8 @@ import type { CampaignForm } from '@/hooks/useCampaignForm';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { FieldGroup } from '@/lib/domain/campaignFormLayout';
 import { CAMPAIGN_KINDS } from '@/lib/domain/records';
-import { SPACING } from '@/lib/theme/metrics';
 
+import { ButtonRow } from '../ButtonRow';
 import { CampaignField } from './CampaignField';
 
 interface CampaignFormScreenProps {
@@ -56,15 +55,13 @@ export function CampaignFormScreen({
       footer={
         <>
           {footerNotice}
-          <View style={styles.buttons}>
-            {footerAction}
+          <ButtonRow secondary={footerAction}>
             <Button
               label={saveLabel ?? t('common.save')}
               onPress={form.submit}
               isLoading={form.isSubmitting}
-              style={styles.saveButton}
             />
-          </View>
+          </ButtonRow>
         </>
       }
     >
@@ -96,8 +93,3 @@ export function CampaignFormScreen({
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  saveButton: { flex: 1 },
-});

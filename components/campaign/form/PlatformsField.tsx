@@ -39,4 +39,4 @@ export function PlatformsField({ form }: { form: CampaignForm }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingLeft: SPACING.lg, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm } });

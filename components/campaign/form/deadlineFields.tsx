@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Divider } from '@/components/ui/Card';
@@ -16,12 +16,6 @@ import { listDeadlineShortcuts } from '@/lib/i18n/dateShortcuts';
 import { getPlatformLabel } from '@/lib/i18n/labels';
 
 import { CampaignDateField } from './dateFields';
-
-/** Called when the user changes the visit or the number of days. */
-export function fillRelativeDeadline({ getValues, setValue }: CampaignFormMethods): void {
-  const deadline = getFormRelativeDeadline(getValues());
-  if (deadline !== null) setValue('deadline', deadline, { shouldDirty: true });
-}
 
 function useHasVenueVisit({ control }: CampaignFormMethods): boolean {
   const [kind, visitDate, visitWindowStart, visitWindowEnd] = useWatch({
@@ -67,9 +61,19 @@ export function DeadlineField({ form }: { form: CampaignForm }): ReactElement {
 
 export function DeadlineOffsetField({ form }: { form: CampaignForm }): ReactElement {
   const { t } = useTranslator();
+  const { control, getValues, setValue } = form.methods;
+  const deadlineAtFocus = useRef(getValues('deadline'));
+
+  /** Erasing "10" passes through "1", so an empty field restores the deadline from before the typing. */
+  function previewDeadline(): void {
+    setValue('deadline', getFormRelativeDeadline(getValues()) ?? deadlineAtFocus.current, {
+      shouldDirty: true,
+    });
+  }
+
   return (
     <ControlledTextField
-      control={form.methods.control}
+      control={control}
       name="deadlineOffsetDays"
       label={t(
         useHasVenueVisit(form.methods)
@@ -81,7 +85,8 @@ export function DeadlineOffsetField({ form }: { form: CampaignForm }): ReactElem
       keyboardType="number-pad"
       placeholder="–"
       trailing={<Text color="mutedText">{t('campaignForm.dayUnit')}</Text>}
-      onChangeText={() => fillRelativeDeadline(form.methods)}
+      onFocus={() => (deadlineAtFocus.current = getValues('deadline'))}
+      onChangeText={previewDeadline}
     />
   );
 }

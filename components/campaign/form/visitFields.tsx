@@ -7,12 +7,12 @@ import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { createVisit } from '@/lib/domain/campaignEdits';
+import { getFormRelativeDeadline } from '@/lib/domain/campaignFormSchema';
 import { isOutsideVisitWindow } from '@/lib/domain/scheduleWarnings';
 import { formatVisitConflicts } from '@/lib/i18n/campaignLabels';
 import { listVisitShortcuts } from '@/lib/i18n/dateShortcuts';
 
 import { CampaignDateField } from './dateFields';
-import { fillRelativeDeadline } from './deadlineFields';
 
 export function VisitDateField({ form }: { form: CampaignForm }): ReactElement {
   const { t } = useTranslator();
@@ -23,6 +23,12 @@ export function VisitDateField({ form }: { form: CampaignForm }): ReactElement {
   });
   const isOutsideWindow = isOutsideVisitWindow({ visitWindowStart, visitWindowEnd }, visitDate);
   const hasWindow = visitWindowStart !== null || visitWindowEnd !== null;
+
+  function fillRelativeDeadline(): void {
+    const deadline = getFormRelativeDeadline(form.methods.getValues());
+    if (deadline !== null) form.methods.setValue('deadline', deadline, { shouldDirty: true });
+  }
+
   return (
     <CampaignDateField
       form={form}
@@ -31,7 +37,7 @@ export function VisitDateField({ form }: { form: CampaignForm }): ReactElement {
       placeholder={hasWindow ? t('agenda.needsBooking') : undefined}
       shortcuts={listVisitShortcuts(t, today)}
       warning={isOutsideWindow ? t('campaignDetail.outsideWindow') : undefined}
-      onChange={() => fillRelativeDeadline(form.methods)}
+      onChange={fillRelativeDeadline}
     />
   );
 }

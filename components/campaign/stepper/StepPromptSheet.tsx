@@ -29,6 +29,7 @@ import { listPaymentShortcuts } from '@/lib/i18n/dateShortcuts';
 import { getPlatformLabel, getPlatformListLabel } from '@/lib/i18n/labels';
 import type { Translator } from '@/lib/i18n/translator';
 
+import { ButtonRow } from '../ButtonRow';
 import { UrlField } from '../UrlField';
 
 interface QuestionProps {
@@ -133,7 +134,6 @@ export function StepPromptSheet({
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(stepAnswersSchema),
     defaultValues: initialValues,
-    mode: 'onTouched',
   });
   const dismissSheet = useGuardedDismiss(formState.isDirty, onDismiss);
 
@@ -146,16 +146,19 @@ export function StepPromptSheet({
       {...getHeading(translator, change)}
       onDismiss={dismissSheet}
       footer={
-        <>
+        <ButtonRow
+          secondary={
+            change.isPublishing && (
+              <Button variant="text" label={t('stepper.notYet')} onPress={dismissSheet} />
+            )
+          }
+        >
           <Button
             label={t(`stepper.mark_${getStepName(campaign, step)}`)}
             onPress={submitAnswers}
             isLoading={formState.isSubmitting}
           />
-          {change.isPublishing && (
-            <Button variant="text" label={t('stepper.notYet')} onPress={dismissSheet} />
-          )}
-        </>
+        </ButtonRow>
       }
     >
       {change.needsStartDate && <StartDateQuestion change={change} control={control} />}

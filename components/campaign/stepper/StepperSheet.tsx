@@ -12,6 +12,7 @@ import type { Campaign, CampaignStep } from '@/lib/domain/records';
 
 import { NextStepButton } from './NextStepButton';
 import { Stepper } from './Stepper';
+import { ButtonRow } from '../ButtonRow';
 import { PlatformDeadlineList } from '../detail/PlatformDeadlineList';
 
 interface StepperSheetProps {
@@ -29,15 +30,19 @@ export function StepperSheet({ campaign, onSelect, onDismiss }: StepperSheetProp
     router.push(`/campaign/${campaign.id}`);
   }
 
+  const detailButton = <Button variant="secondary" label={t('stepper.openDetail')} onPress={openDetail} />;
   return (
     <Sheet
       title={campaign.title}
       onDismiss={onDismiss}
       footer={
-        <>
-          <NextStepButton campaign={campaign} onSelect={onSelect} />
-          <Button variant="text" label={t('stepper.openDetail')} onPress={openDetail} />
-        </>
+        campaign.status === 'settled' ? (
+          detailButton
+        ) : (
+          <ButtonRow secondary={detailButton}>
+            <NextStepButton campaign={campaign} onSelect={onSelect} />
+          </ButtonRow>
+        )
       }
     >
       <Card>

@@ -18,6 +18,7 @@ export const campaignDetail = defineMessages({
     book: '예약',
     bookVisit: '방문 예약',
     rebookVisit: '방문 일정 바꾸기',
+    noDate: '날짜 없음',
     noVisit: '날짜를 정해 주세요',
     booked: '방문 일정을 저장했어요',
     bookedWithDeadline: '방문 일정을 저장했어요. 마감: %{date}',
@@ -69,6 +70,7 @@ export const campaignDetail = defineMessages({
     book: 'Book',
     bookVisit: 'Book the visit',
     rebookVisit: 'Change the visit',
+    noDate: 'No date',
     noVisit: 'Choose a day',
     booked: 'Visit saved',
     bookedWithDeadline: 'Visit saved. The deadline is %{date}',
@@ -166,7 +168,7 @@ export const stepper = defineMessages({
     movedWithDeadline: 'Moved to %{status}. The deadline is %{date}',
     restore: 'Restore campaign',
     cancelledNotice: 'This campaign is cancelled. Tap a step to restore it there.',
-    openDetail: 'View details',
+    openDetail: 'Details',
     visitTitle: 'When did you visit?',
     deliveryTitle: 'When did it arrive?',
     deliveryDate: 'Received on',
@@ -194,8 +196,8 @@ export const stepper = defineMessages({
 
 export const disclosure = defineMessages({
   ko: {
-    withSponsor: '[광고] 이 글은 %{sponsor}에서 %{benefits}%{particle} 제공받아 작성했습니다.',
-    withoutSponsor: '[광고] 이 글은 업체에서 %{benefits}%{particle} 제공받아 작성했습니다.',
+    withSponsor: '[광고] 이 글은 %{sponsor}에서 %{benefits} 제공받아 작성했습니다.',
+    withoutSponsor: '[광고] 이 글은 업체에서 %{benefits} 제공받아 작성했습니다.',
     benefit_product: '제품',
     benefit_service: '서비스',
     benefit_fee: '광고비',

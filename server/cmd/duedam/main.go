@@ -16,6 +16,7 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	analysisservice "duedam/server/internal/analysis/service"
@@ -53,7 +54,9 @@ func runCommand(arguments []string) error {
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	return commands[arguments[0]](ctx, settings, slog.New(slog.NewJSONHandler(os.Stdout, nil)))
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	redis.SetLogger(redisLogger{logger})
+	return commands[arguments[0]](ctx, settings, logger)
 }
 
 func newApplication(ctx context.Context, settings config.Config, logger *slog.Logger) (*application.Application, error) {

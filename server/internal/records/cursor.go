@@ -45,7 +45,7 @@ func parseRevision(cursorText string, newest cursor) (int64, error) {
 // queryCursor runs selectCursorSQL or lockCursorSQL.
 func queryCursor(db *gorm.DB, query string, userID uuid.UUID) (cursor, error) {
 	var newest cursor
-	result := db.Raw(query, userID).Scan(&newest)
+	result := db.Raw(query, userID).Find(&newest)
 	if result.Error != nil {
 		return cursor{}, fmt.Errorf("read user revision: %w", result.Error)
 	}

@@ -123,7 +123,7 @@ func queryRelatedRows(tx *gorm.DB, userID uuid.UUID, keys *relatedKeys) ([]recor
 			WHERE user_id = ? AND reference_id = requested.id OFFSET 0) AS found`,
 		database.NewArray(keys.entities), database.NewArray(keys.ids), userID,
 		database.NewArray(keys.referencedIDs), userID,
-	).Scan(&rows).Error
+	).Find(&rows).Error
 	return rows, err
 }
 

@@ -7,6 +7,9 @@ import { SPREADSHEET_NAMESPACE, XML_DECLARATION } from './xml';
 
 /** Leaves room for the filter button beside a centred header. */
 const HEADER_PADDING_WIDTH = 6;
+/** In points. */
+const LINE_HEIGHT = 18;
+const MAX_VISIBLE_LINE_COUNT = 3;
 const UNIX_EPOCH_SERIAL = 25_569;
 /** Excel counts a 29 February 1900 that did not exist, so its serials before this date are one lower. */
 const FIRST_DATE_AFTER_FALSE_LEAP_DAY = '1900-03-01';
@@ -21,6 +24,18 @@ function getColumnWidth({ header, width }: SheetColumn): number {
   return Math.max(width, header.length + hangulCount + HEADER_PADDING_WIDTH);
 }
 
+function isMultilineText(value: CellValue): value is string {
+  return typeof value === 'string' && value.includes('\n');
+}
+
+/** A row with line breaks gets a fixed height: otherwise Excel grows it without limit and LibreOffice overprints the next. */
+function buildHeightAttributes(values: readonly CellValue[]): string {
+  const lineCounts = values
+    .filter(isMultilineText)
+    .map((text) => text.split('\n', MAX_VISIBLE_LINE_COUNT).length);
+  return lineCounts.length === 0 ? '' : ` ht="${LINE_HEIGHT * Math.max(...lineCounts)}" customHeight="1"`;
+}
+
 function buildWorksheetStart(sheet: Sheet, range: string): string {
   const columns = sheet.columns.map(
     (column, index) =>
@@ -32,7 +47,7 @@ function buildWorksheetStart(sheet: Sheet, range: string): string {
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>',
     '<selection pane="bottomLeft" activeCell="A2" sqref="A2"/>',
     '</sheetView></sheetViews>',
-    '<sheetFormatPr defaultRowHeight="18"/>',
+    `<sheetFormatPr defaultRowHeight="${LINE_HEIGHT}"/>`,
     `<cols>${columns.join('')}</cols><sheetData>`,
   ].join('');
 }
@@ -47,6 +62,7 @@ export function* generateWorksheetXml(sheet: Sheet, sharedStrings: SharedStrings
   }
 
   function buildCell(reference: string, format: CellFormat, value: NonNullable<CellValue>): string {
+    if (isMultilineText(value)) return buildTextCell(reference, STYLE_INDEX.multilineText, value);
     if (format === 'text') return buildTextCell(reference, STYLE_INDEX.text, String(value));
     const numericValue = format === 'date' ? toDateSerial(String(value)) : value;
     return `<c r="${reference}" s="${STYLE_INDEX[format]}"><v>${numericValue}</v></c>`;
@@ -65,7 +81,7 @@ export function* generateWorksheetXml(sheet: Sheet, sharedStrings: SharedStrings
       const value = values[columnIndex] ?? '';
       if (value !== '') cells += buildCell(name + rowNumber, format, value);
     });
-    yield `<row r="${rowNumber}">${cells}</row>`;
+    yield `<row r="${rowNumber}"${buildHeightAttributes(values)}>${cells}</row>`;
   }
   yield `</sheetData><autoFilter ref="${range}"/></worksheet>`;
 }

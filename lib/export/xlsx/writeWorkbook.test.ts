@@ -72,6 +72,14 @@ describe('text cells', () => {
     expect((await roundTripCell('text', '=1+1')).numFmt).toBe('@');
   });
 
+  test.each([
+    ['1\n2', 36],
+    ['1\n2\n3\n4\n5', 54],
+  ])('the row of %j wraps and is %d points high', async (text, height) => {
+    const worksheet = await roundTripSheet(buildSheet('text', [text]));
+    expect([worksheet.getCell('A2').alignment.wrapText, worksheet.getRow(2).height]).toEqual([true, height]);
+  });
+
   test('a repeated text is stored once', async () => {
     const parts = unzipSync(await writeWorkbook([buildSheet('text', ['블로그', '블로그'])]));
     expect(strFromU8(parts['xl/sharedStrings.xml']!).match(/블로그/g)).toHaveLength(1);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BarChart, type ChartBar } from '@/components/settlements/BarChart';
 import { Footnote } from '@/components/settlements/Footnote';
+import { HeadlineAmount } from '@/components/settlements/HeadlineAmount';
 import { Button } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -69,9 +70,7 @@ function IncomeSummary({ totals, months }: YearlyIncome): ReactElement {
           <Text variant="caption" color="mutedText">
             {t('income.total')}
           </Text>
-          <Text variant="display" isTabular maxFontSizeMultiplier={1.3}>
-            {formatAmount(totals.cashAmount + totals.goodsValue)}
-          </Text>
+          <HeadlineAmount amount={totals.cashAmount + totals.goodsValue} />
         </View>
         <BarChart bars={bars} />
       </Card>

@@ -17,6 +17,7 @@ import { joinDetails } from '@/lib/i18n/labels';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 
 import { BarChart, type ChartBar } from './BarChart';
+import { HeadlineAmount } from './HeadlineAmount';
 
 interface ReceivedCardProps {
   month: MonthString;
@@ -70,9 +71,7 @@ export function ReceivedCard({ month, monthLabel, onSelectMonth }: ReceivedCardP
             <Icon name="chevron-right" size={18} color="mutedText" />
           </Touchable>
         </View>
-        <Text testID="received-total" variant="display" isTabular maxFontSizeMultiplier={1.3}>
-          {formatAmount(cashAmount)}
-        </Text>
+        <HeadlineAmount testID="received-total" amount={cashAmount} />
         <Text variant="caption" color="mutedText" style={styles.detail}>
           {detail}
         </Text>

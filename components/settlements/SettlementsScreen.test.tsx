@@ -100,3 +100,11 @@ test('undo restores the statuses of the settlement and its campaign', async () =
   expect(settlement.get(overdueFee.id)).toMatchObject({ status: 'invoiced', paidDate: null });
   expect(campaign.get(bakery.id)?.status).toBe('published');
 });
+
+test('a month of 5,000 settlements renders only the rows near the screen', async () => {
+  const settlement = Array.from({ length: 5000 }, () =>
+    buildSettlement({ campaignId: hotel.id, amount: 1000 }),
+  );
+  await renderApp('/settlements', { records: buildRecordSet({ campaign: [hotel], settlement }) });
+  expect(screen.getAllByText('제주 숙소').length).toBeLessThan(50);
+});

@@ -87,7 +87,7 @@ export const excelColumn = defineMessages({
     visitTime: '방문 시간',
     deadline: '마감일',
     publishDate: '발행일',
-    postUrl: '게시물 링크',
+    postUrl: '포스트 링크',
     contactPhone: '연락처',
     keywords: '키워드',
     notes: '메모',

@@ -88,7 +88,7 @@ export const settlements = defineMessages({
     add: 'Add settlement',
     automaticAhead: 'A settlement of %{amount} is created when you mark this as published.',
     noneYet: 'Add a settlement if you’re owed a fee or a reimbursement.',
-    estimatedNet: 'Estimated net (%{withholding})',
+    estimatedNet: 'Est. net (%{withholding})',
     actualNet: 'Actual net amount',
   },
 });
@@ -132,7 +132,7 @@ export const settlementEditor = defineMessages({
     automaticHint:
       'This settlement was created on publishing and can’t be deleted. Set it to ₩0 if there’s nothing to collect.',
     amount: 'Amount',
-    grossAmount: 'Amount before tax',
+    grossAmount: 'Gross amount',
     expectedDate: 'Expected date',
     overdueWarning: { one: '%{count} day overdue', other: '%{count} days overdue' },
     status: 'Status',
@@ -143,11 +143,11 @@ export const settlementEditor = defineMessages({
     withholdingMessage: 'Rates include local income tax. Choose what the payer deducts.',
     estimatedNet: 'Estimated net',
     estimatedNetDetail: 'Estimated net %{amount}',
-    netAmountPlaceholder: 'Once paid',
+    netAmountPlaceholder: 'Enter once paid',
     estimateHint:
       'Estimated with %{incomeTax} income tax and %{localTax} local tax. Enter the actual amount and the difference is recorded as tax.',
     actualTaxHint: '%{amount} is recorded as tax withheld.',
-    netAmountTooLarge: 'This can’t be more than the amount before tax',
+    netAmountTooLarge: 'This can’t be more than the gross amount',
     saved: 'Settlement saved',
     deleteTitle: 'Delete this settlement?',
     deleteMessage: 'The settlement of %{amount} is removed from all your devices. This can’t be undone.',

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
-import { CampaignFormScreen } from '@/components/campaign/form/CampaignFormScreen';
+import { ButtonRow } from '@/components/campaign/ButtonRow';
 import { Button } from '@/components/ui/Button';
+import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionHeading';
 import { useCampaignForm } from '@/hooks/useCampaignForm';
@@ -15,6 +16,7 @@ import { getDraftFields } from '@/lib/domain/aiImport/draftFields';
 import { proposeTitle } from '@/lib/i18n/draftTitle';
 import type { AiDraft } from '@/lib/store/aiDraftStorage';
 
+import { DraftFields } from './DraftFields';
 import { MatchCard } from './MatchCard';
 import { SourceCard } from './SourceCard';
 
@@ -80,30 +82,34 @@ export function DraftReview({
     if (isConfirmed) onChange({ extracted: null, formValues: null });
   }
 
-  const isAnalysed = analysis.extractorType !== null;
+  const { extractorType } = analysis;
   return (
-    <CampaignFormScreen
-      form={form}
+    <ScrollScreen
       title={t('aiImport.title')}
-      saveLabel={match && t('campaignForm.saveAsNew')}
-      footerAction={<Button variant="text" label={t('aiImport.discard')} onPress={onDiscard} />}
-      header={
-        <>
-          {notices}
-          <SourceCard draft={draft} spans={analysis.sourceSpans} onEdit={returnToText} />
-          {match && <MatchCard campaign={match} form={form} onUpdated={() => openSavedCampaign(match.id)} />}
-          {isAnalysed && (
-            <Section title={t('aiImport.resultTitle')} detail={t('aiImport.tapToEdit')}>
-              {!hasSchedule(analysis.draft) && (
-                <Notice severity="warning" message={t('aiImport.unreadable')} />
-              )}
-              {analysis.extractorType === 'rules' && (
-                <Notice severity="info" message={t('aiImport.readByRules')} />
-              )}
-            </Section>
-          )}
-        </>
+      rightAction={{ icon: 'text-box-edit-outline', label: t('aiImport.editText'), onPress: returnToText }}
+      footer={
+        <ButtonRow secondary={<Button variant="text" label={t('aiImport.discard')} onPress={onDiscard} />}>
+          <Button
+            variant={match ? 'secondary' : 'primary'}
+            label={t(match ? 'campaignForm.saveAsNew' : 'common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </ButtonRow>
       }
-    />
+    >
+      {notices}
+      <SourceCard draft={draft} spans={analysis.sourceSpans} />
+      {match && <MatchCard campaign={match} form={form} onUpdated={() => openSavedCampaign(match.id)} />}
+      <Section
+        title={t(extractorType === null ? 'aiImport.enterManually' : 'aiImport.resultTitle')}
+        detail={t(extractorType === 'rules' ? 'aiImport.readByRules' : 'aiImport.tapToEdit')}
+      >
+        {extractorType !== null && !hasSchedule(analysis.draft) && (
+          <Notice severity="warning" message={t('aiImport.unreadable')} />
+        )}
+        <DraftFields form={form} />
+      </Section>
+    </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -37,11 +37,10 @@ function PassageText({ text, field }: Passage): ReactElement | string {
 interface SourceCardProps {
   draft: AiDraft;
   spans: readonly SourceSpan[];
-  onEdit(): void;
 }
 
 /** The analysed text, with the passage behind each field highlighted. */
-export function SourceCard({ draft: { rawText, source }, spans, onEdit }: SourceCardProps): ReactElement {
+export function SourceCard({ draft: { rawText, source }, spans }: SourceCardProps): ReactElement {
   const { t } = useTranslator();
   const [isExpanded, setIsExpanded] = useState(false);
   const isLong = needsExcerpt(rawText);
@@ -51,44 +50,29 @@ export function SourceCard({ draft: { rawText, source }, spans, onEdit }: Source
   }, [rawText, spans, isLong, isExpanded]);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <SourceHeader source={source} length={countCodePoints(rawText)} />
       <Text selectable style={styles.text}>
         {passages.map((passage, index) => (
           <PassageText key={index} {...passage} />
         ))}
       </Text>
-      <View style={styles.actions}>
+      {isLong && (
         <Button
           variant="text"
           isCompact
-          icon="pencil-outline"
-          label={t('aiImport.editText')}
-          onPress={onEdit}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={t(isExpanded ? 'aiImport.showExcerpt' : 'aiImport.showAll')}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
         />
-        {isLong && (
-          <Button
-            variant="text"
-            isCompact
-            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-            label={t(isExpanded ? 'aiImport.showExcerpt' : 'aiImport.showAll')}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )}
-      </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.xs },
-  text: { lineHeight: 27 },
+  text: { lineHeight: 26 },
   highlight: { borderRadius: 6 },
-  actions: {
-    flexDirection: 'row-reverse',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    marginHorizontal: -SPACING.lg,
-    marginTop: -SPACING.sm,
-  },
+  toggle: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { ButtonRow } from '@/components/campaign/ButtonRow';
 import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,6 @@ import { MIN_ANALYSIS_LENGTH, prepareAnalysisText } from '@/lib/domain/aiImport/
 import { MAX_LONG_TEXT_LENGTH } from '@/lib/domain/limits';
 import { formatNumber } from '@/lib/i18n/formatters';
 import type { AiDraft } from '@/lib/store/aiDraftStorage';
-import { SPACING } from '@/lib/theme/metrics';
 
 import { AnalysisProgress } from './AnalysisProgress';
 import { ImportTips } from './ImportTips';
@@ -83,8 +83,11 @@ export function TextEntry({ draft, notices, onChange, onClear }: TextEntryProps)
       footer={
         <>
           {renderStatus()}
-          <View style={styles.buttons}>
-            {isPending && <Button variant="text" label={t('common.cancel')} onPress={cancelAnalysis} />}
+          <ButtonRow
+            secondary={
+              isPending && <Button variant="text" label={t('common.cancel')} onPress={cancelAnalysis} />
+            }
+          >
             <Button
               icon={canRetry ? 'refresh' : 'creation'}
               label={isPending ? t('aiImport.analysing') : idleLabel}
@@ -93,9 +96,8 @@ export function TextEntry({ draft, notices, onChange, onClear }: TextEntryProps)
                 !isPending && (!isOnline || length === 0 || problem === 'tooLong' || problem === 'linkOnly')
               }
               onPress={analyseText}
-              style={styles.primaryButton}
             />
-          </View>
+          </ButtonRow>
         </>
       }
     >
@@ -111,8 +113,3 @@ export function TextEntry({ draft, notices, onChange, onClear }: TextEntryProps)
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  primaryButton: { flex: 1 },
-});

@@ -75,7 +75,7 @@ export type CampaignFormValues = z.input<typeof campaignFormSchema>;
 export type CampaignFormOutput = z.output<typeof campaignFormSchema>;
 
 function formatAmountInput(amount: number): string {
-  return amount === 0 ? '' : String(amount);
+  return amount === 0 ? '' : amount.toLocaleString('en-US');
 }
 
 export function createCampaignFormValues(

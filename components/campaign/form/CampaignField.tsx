@@ -52,7 +52,7 @@ export function CampaignField({ form, name }: { form: CampaignForm; name: FieldN
           {...fieldProps}
           placeholder={t('campaignForm.placeholder_title')}
           lengthLimit={MAX_NAME_LENGTH}
-          autoFocus={form.methods.getValues('title') === '' && !form.isDraft}
+          autoFocus={form.methods.getValues('title') === ''}
         />
       );
     case 'brand':

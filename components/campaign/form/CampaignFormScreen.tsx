@@ -11,7 +11,6 @@ import { useTranslator } from '@/hooks/useTranslator';
 import type { FieldGroup } from '@/lib/domain/campaignFormLayout';
 import { CAMPAIGN_KINDS } from '@/lib/domain/records';
 
-import { ButtonRow } from '../ButtonRow';
 import { CampaignField } from './CampaignField';
 
 interface CampaignFormScreenProps {
@@ -21,8 +20,6 @@ interface CampaignFormScreenProps {
   header?: ReactNode;
   /** Pinned above the Save button, where it is seen from any scroll position. */
   footerNotice?: ReactNode;
-  /** A secondary button beside Save. */
-  footerAction?: ReactNode;
   saveLabel?: string;
 }
 
@@ -41,7 +38,6 @@ export function CampaignFormScreen({
   title,
   header,
   footerNotice,
-  footerAction,
   saveLabel,
 }: CampaignFormScreenProps): ReactElement {
   const { t } = useTranslator();
@@ -55,13 +51,7 @@ export function CampaignFormScreen({
       footer={
         <>
           {footerNotice}
-          <ButtonRow secondary={footerAction}>
-            <Button
-              label={saveLabel ?? t('common.save')}
-              onPress={form.submit}
-              isLoading={form.isSubmitting}
-            />
-          </ButtonRow>
+          <Button label={saveLabel ?? t('common.save')} onPress={form.submit} isLoading={form.isSubmitting} />
         </>
       }
     >

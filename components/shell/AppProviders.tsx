@@ -36,8 +36,10 @@ export function AppearanceProvider({
     <PaletteContext value={palette}>
       <TranslatorContext value={getTranslator(language ?? deviceLanguage)}>
         <ThemeProvider theme={paperTheme}>
-          <SafeAreaProvider role="main" style={{ backgroundColor: palette.background }}>
-            {children}
+          <SafeAreaProvider>
+            <View role="main" style={[styles.fill, { backgroundColor: palette.background }]}>
+              {children}
+            </View>
           </SafeAreaProvider>
         </ThemeProvider>
       </TranslatorContext>

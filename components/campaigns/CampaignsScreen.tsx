@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/components/ui/layout/ScreenFrame';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { Text } from '@/components/ui/Text';
 import { useHasLoaded, useRecords } from '@/hooks/useRecords';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useToday } from '@/hooks/useToday';
@@ -54,6 +55,7 @@ function NoMatchMessage({ filter, onShowAll }: { filter: CampaignFilter; onShowA
 }
 
 function CampaignCardList(screenProps: ScreenProps): ReactElement {
+  const { t } = useTranslator();
   const records = useRecords();
   const today = useToday();
   const [typedQuery, setTypedQuery] = useState('');
@@ -92,6 +94,11 @@ function CampaignCardList(screenProps: ScreenProps): ReactElement {
               onStatusChange={setPickedStatus}
               onKindChange={setKind}
             />
+            {status === 'applied' && campaigns.length > 0 && (
+              <Text variant="caption" color="mutedText" align="center">
+                {t('campaignList.swipeHint')}
+              </Text>
+            )}
           </View>
         ),
         ListEmptyComponent: <NoMatchMessage filter={filter} onShowAll={showAll} />,

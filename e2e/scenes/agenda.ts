@@ -78,6 +78,10 @@ export const scenes: Scenes = {
     await app.getButton(app.t('calendar.platform')).click();
   },
   campaigns: (app) => openWithSampleData(app, '/campaigns'),
+  async campaignsApplied(app) {
+    await openWithSampleData(app, '/campaigns');
+    await app.page.getByRole('radio', { name: app.t('status.applied') }).click();
+  },
   async campaignsEdgeCases(app) {
     await addEdgeCases(app);
     await app.open('/campaigns');

@@ -8,7 +8,7 @@ import {
   type Edit,
   type RecordSet,
 } from './records';
-import { hasReachedStep } from './status';
+import { hasReachedStep, hasVenueVisit } from './status';
 
 /** Returns null for a settled or cancelled campaign. */
 export function getNextStep(status: CampaignStatus): CampaignStep | null {
@@ -18,6 +18,11 @@ export function getNextStep(status: CampaignStatus): CampaignStep | null {
 /** Returns true while `step` is still ahead. Nothing is ahead of a cancelled campaign. */
 export function isAwaitingStep(status: CampaignStatus, step: CampaignStep): boolean {
   return status !== 'cancelled' && !hasReachedStep(status, step);
+}
+
+/** A trial may be delivered or visited, so a visit can be booked until it reaches that step. */
+export function isVisitPossible(campaign: Campaign): boolean {
+  return hasVenueVisit(campaign) || (campaign.kind === 'trial' && isAwaitingStep(campaign.status, 'visited'));
 }
 
 export function planCancellation(campaign: Campaign): Edit[] {

@@ -36,6 +36,11 @@ describe('booking', () => {
     });
   });
 
+  test('is offered for a trial that has no visit yet', async () => {
+    await renderDetail({ kind: 'trial' });
+    expect(screen.getByRole('button', { name: '예약' })).toBeOnTheScreen();
+  });
+
   test('warns about a day outside the window', async () => {
     await renderDetail(visitFields);
     await pressControl('예약');

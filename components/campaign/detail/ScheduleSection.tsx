@@ -13,7 +13,7 @@ import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { useToday } from '@/hooks/useToday';
 import { useTranslator } from '@/hooks/useTranslator';
 import { createCampaignEdit, planFixedDeadline } from '@/lib/domain/campaignEdits';
-import { isAwaitingStep } from '@/lib/domain/campaignSteps';
+import { isAwaitingStep, isVisitPossible } from '@/lib/domain/campaignSteps';
 import type { DateString } from '@/lib/domain/dates';
 import { isEventOverdue, listCampaignEvents, type CampaignEvent } from '@/lib/domain/events';
 import { hasPlatformDeadlines } from '@/lib/domain/platformPosts';
@@ -72,6 +72,7 @@ function VisitRow({ campaign, onBook }: { campaign: Campaign; onBook(): void }):
   }
 
   const isVisitAhead = isAwaitingStep(campaign.status, 'visited');
+  const requestKey = hasVenueVisit(campaign) ? 'campaignDetail.noVisit' : 'campaignDetail.optionalVisit';
   const rowProps: Partial<ListRowProps> = isVisitAhead
     ? { trailingControl: <BookButton onPress={onBook} /> }
     : { onPress: onBook };
@@ -80,7 +81,7 @@ function VisitRow({ campaign, onBook }: { campaign: Campaign; onBook(): void }):
       campaign={campaign}
       type="visitWindowEnd"
       title={t('eventType.visit')}
-      detail={visitWindow ?? t(isVisitAhead ? 'campaignDetail.noVisit' : 'campaignDetail.noDate')}
+      detail={visitWindow ?? t(isVisitAhead ? requestKey : 'campaignDetail.noDate')}
       {...rowProps}
     />
   );
@@ -110,10 +111,11 @@ export function ScheduleSection({ campaign }: { campaign: Campaign }): ReactElem
   const { deadline, publishDate, selectedDate } = campaign;
 
   const deadlineRule = formatDeadlineRule(t, campaign);
+  const hasVisitRow = isVisitPossible(campaign);
   const hasDeadlineRow = !hasPlatformDeadlines(records, campaign);
   const conflicts =
     isAwaitingStep(campaign.status, 'visited') && formatVisitConflicts(translator, records, campaign);
-  if (!hasVenueVisit(campaign) && !hasDeadlineRow && !publishDate && !selectedDate) return null;
+  if (!hasVisitRow && !hasDeadlineRow && !publishDate && !selectedDate) return null;
 
   function saveDate(field: DateFieldName, date: DateString): void {
     if (date === campaign[field]) return;
@@ -128,7 +130,7 @@ export function ScheduleSection({ campaign }: { campaign: Campaign }): ReactElem
   return (
     <Section title={t('campaignDetail.schedule')}>
       <RowsCard>
-        {hasVenueVisit(campaign) && <VisitRow campaign={campaign} onBook={() => setEditedField('visit')} />}
+        {hasVisitRow && <VisitRow campaign={campaign} onBook={() => setEditedField('visit')} />}
         {hasDeadlineRow && (
           <ScheduleRow
             campaign={campaign}

@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axio
 
 import { toApiError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 export type ApiClient = AxiosInstance;
 

@@ -11,7 +11,7 @@ import { listQueuedMutations } from './mutationQueue';
 import type { ReplicaState } from './replica';
 import { fromWireChange, listReuploadMutations, toWireMutation, type WireMutation } from './wireFormat';
 
-export const MAX_BATCH_MUTATION_COUNT = 500;
+const MAX_BATCH_MUTATION_COUNT = 500;
 /** A quarter of the server's body limit, so that a batch also uploads within the timeout on a slow link. */
 export const MAX_BATCH_BYTES = 1024 * 1024;
 

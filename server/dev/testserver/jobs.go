@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	jobTimeout      = 30 * time.Second
+	jobTimeout      = 2 * time.Minute
 	jobPollInterval = 20 * time.Millisecond
 )
 

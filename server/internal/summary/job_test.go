@@ -166,13 +166,13 @@ func TestUserWhoUnsubscribesDuringARunGetsNothing(t *testing.T) {
 	t.Parallel()
 	queue, sender := testserver.NewJobQueue(t), newCountingSender(gateway.MaxConcurrentRequests)
 	server := startInstance(t, queue, sender, "")
-	queue.Enqueue(summary.JobType)
-	server.StartWorker()
+	runError := make(chan error)
+	go func() { runError <- server.SummarySender.SendDue(t.Context(), morning) }()
 	sender.waitUntilCount(t, gateway.MaxConcurrentRequests)
 
 	require.NoError(t, server.DB.Exec("UPDATE summary_subscriptions SET is_opted_in = false").Error)
 	sender.releaseBlocked()
-	queue.WaitUntilIdle()
+	require.NoError(t, <-runError)
 
 	messageCount, _ := sender.getCounts()
 	assert.Equal(t, gateway.MaxConcurrentRequests, messageCount)

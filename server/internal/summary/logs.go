@@ -69,6 +69,8 @@ func (l Logs) DeleteExpired(ctx context.Context) error {
 }
 
 // listDueRecipients returns the next subscribers after afterUserID whose summary for date nobody has claimed.
+// The scalar subquery forces one index lookup per subscriber. With NOT EXISTS the planner may choose a quadratic
+// join, because the table's statistics know no row for the current date.
 func (l Logs) listDueRecipients(ctx context.Context, date string, afterUserID uuid.UUID, limit int) ([]recipient, error) {
 	var recipients []recipient
 	err := l.DB.WithContext(ctx).Raw(`
@@ -77,10 +79,9 @@ func (l Logs) listDueRecipients(ctx context.Context, date string, afterUserID uu
 			WHERE user_id = subscription.user_id AND entity = 'settings' AND id = subscription.user_id
 		), subscription.device_language) AS language
 		FROM summary_subscriptions AS subscription
-		WHERE subscription.is_opted_in AND subscription.user_id > @afterUserID AND NOT EXISTS (
-			SELECT FROM summary_logs AS log
-			WHERE log.user_id = subscription.user_id AND log.user_id > @afterUserID AND log.date = @date AND NOT `+isAbandoned+`
-		)
+		WHERE subscription.is_opted_in AND subscription.user_id > @afterUserID AND coalesce((
+			SELECT `+isAbandoned+` FROM summary_logs AS log WHERE log.user_id = subscription.user_id AND log.date = @date
+		), true)
 		ORDER BY subscription.user_id LIMIT @limit`,
 		map[string]any{"date": date, "afterUserID": afterUserID, "limit": limit},
 	).Scan(&recipients).Error

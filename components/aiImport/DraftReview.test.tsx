@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ANNOUNCEMENT, buildAnalysis, pressButton, renderDraft } from '@/dev/testing/importDriver';
+import { ANNOUNCEMENT, buildAnalysis, pressButton, renderDraft, typeText } from '@/dev/testing/importDriver';
 import { buildCampaign, buildRecordSet } from '@/dev/testing/recordBuilders';
 import { renderRoutes } from '@/dev/testing/renderApp';
 import type { TestDevice } from '@/dev/testing/testServices';
@@ -59,7 +59,7 @@ test('a conflicting visit is flagged', async () => {
 
 test('saving a selection notice creates a selected campaign with the text as its guide', async () => {
   const device = await renderDraft(buildAnalysis({ isSelected: true, manuscriptFee: 50_000 }));
-  pressButton('저장');
+  await pressButton('저장');
   await waitFor(() => expect(listCampaigns(device)).toHaveLength(1));
   expect(listCampaigns(device)[0]).toMatchObject({
     status: 'selected',
@@ -72,35 +72,35 @@ test('saving a selection notice creates a selected campaign with the text as its
 
 test('saving deletes the draft', async () => {
   const { dependencies } = await renderDraft();
-  pressButton('저장');
+  await pressButton('저장');
   await waitFor(async () => expect(await readAiDraft(dependencies.storage)).toBeNull());
 });
 
 test('a failed save keeps the draft', async () => {
   const { dependencies } = await renderDraft();
   dependencies.storage.isFailing = true;
-  pressButton('저장');
+  await pressButton('저장');
   await screen.findByText(/^저장하지 못했어요/);
   expect(screen.getByLabelText('제목')).toHaveDisplayValue('카페온도 체험단');
 });
 
 test('discarding deletes the draft', async () => {
   const { dependencies } = await renderDraft();
-  pressButton('버리기');
+  await pressButton('버리기');
   expect(await readAiDraft(dependencies.storage)).toBeNull();
 });
 
 test('discarding can be undone, with the edits', async () => {
   await renderDraft();
-  fireEvent.changeText(screen.getByLabelText('제목'), '고친 제목');
-  pressButton('버리기');
-  pressButton('되돌리기');
+  await typeText('제목', '고친 제목');
+  await pressButton('버리기');
+  await pressButton('되돌리기');
   expect(await screen.findByLabelText('제목')).toHaveDisplayValue('고친 제목');
 });
 
 test('an edited draft survives a restart', async () => {
   const device = await renderDraft();
-  fireEvent.changeText(screen.getByLabelText('제목'), '고친 제목');
+  await typeText('제목', '고친 제목');
   screen.unmount();
   await device.relaunchApp();
   await renderRoutes(device.services, '/import');
@@ -119,7 +119,7 @@ test('an extension updates the matching campaign instead of adding one', async (
     withCampaign({ title: '카페온도 2인', deadline: '2027-06-20' }),
   );
   expect(screen.getByText('6월 20일 → 6월 27일')).toBeOnTheScreen();
-  pressButton('이 캠페인에 반영하기');
+  await pressButton('이 캠페인에 반영하기');
   await waitFor(() =>
     expect(listCampaigns(device)).toMatchObject([{ title: '카페온도 2인', deadline: '2027-06-27' }]),
   );

@@ -57,9 +57,9 @@ test('a campaign saved from a share records that source', async () => {
   const device = await renderApp('/import');
   device.server.addRoute('POST /ai/analyse', () => ({ status: 200, body: buildAnalysis() }));
   await deliverShare(device, TEXT_SHARE);
-  pressButton('분석하기');
+  await pressButton('분석하기');
   await screen.findByText('이렇게 읽었어요');
-  pressButton('저장');
+  await pressButton('저장');
   await waitFor(() =>
     expect([...device.getRecords().campaign.values()]).toMatchObject([{ source: 'ai_share' }]),
   );
@@ -73,12 +73,12 @@ test('an image is refused and leaves the text alone', async () => {
 
 test('a share replaces an unsaved draft once that is confirmed', async () => {
   await deliverShare(await renderDraft(), TEXT_SHARE);
-  pressButton('바꾸기');
+  await pressButton('바꾸기');
   await expectText(SHARED_TEXT);
 });
 
 test('declining keeps the unsaved draft', async () => {
   await deliverShare(await renderDraft(), TEXT_SHARE);
-  await act(async () => pressButton('초안 유지'));
+  await pressButton('초안 유지');
   expect(screen.getByLabelText('제목')).toHaveDisplayValue('카페온도 체험단');
 });

@@ -13,27 +13,27 @@ async function analyseWithFailure(error: Error) {
   device.server.addRoute('POST /ai/analyse', () => {
     throw error;
   });
-  pressButton('분석하기');
+  await pressButton('분석하기');
   return device;
 }
 
 test('pasting adds the clipboard below the text', async () => {
   const { dependencies } = await renderWithText('첫 번째 메시지');
   dependencies.clipboard.text = '두 번째 메시지';
-  pressButton('붙여 넣기');
+  await pressButton('붙여 넣기');
   await waitFor(() => expect(getText()).toBe('첫 번째 메시지\n두 번째 메시지'));
 });
 
 test('pasting an empty clipboard says what to do', async () => {
   await renderWithText('');
-  pressButton('붙여 넣기');
+  await pressButton('붙여 넣기');
   expect(await screen.findByText(/안내문을 먼저 복사해 주세요/)).toBeOnTheScreen();
 });
 
 test('short text is refused only once it is submitted', async () => {
   await renderWithText('마감 내일');
   expect(screen.queryByText('10자 이상 입력해 주세요')).toBeNull();
-  pressButton('분석하기');
+  await pressButton('분석하기');
   expect(screen.getByText('10자 이상 입력해 주세요')).toBeOnTheScreen();
 });
 
@@ -52,8 +52,8 @@ test('a bare link says to copy the page', async () => {
 test('offline, the text can still be entered by hand', async () => {
   const { dependencies, getRecords } = await renderWithText(ANNOUNCEMENT);
   act(() => dependencies.network.setOnline(false));
-  pressButton('직접 입력');
-  pressButton('저장');
+  await pressButton('직접 입력');
+  await pressButton('저장');
   await waitFor(() =>
     expect([...getRecords().campaign.values()]).toMatchObject([{ guideText: ANNOUNCEMENT }]),
   );
@@ -66,7 +66,7 @@ test.each([
   const { server } = await analyseWithFailure(error);
   await screen.findByText('20초 안에 답을 받지 못했어요');
   server.addRoute('POST /ai/analyse', () => ({ status: 200, body: buildAnalysis() }));
-  pressButton('다시 시도');
+  await pressButton('다시 시도');
   expect(await screen.findByText('이렇게 읽었어요')).toBeOnTheScreen();
 });
 
@@ -85,6 +85,6 @@ test('a failed write of the draft is shown', async () => {
   const { dependencies } = await renderWithText(ANNOUNCEMENT);
   dependencies.storage.isFailing = true;
   dependencies.clipboard.text = '추가';
-  pressButton('붙여 넣기');
+  await pressButton('붙여 넣기');
   expect(await screen.findByText(/임시 저장하지 못했어요/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { EMPTY_ANALYSIS, type Analysis, type ExtractedFields } from '@/lib/domain/aiImport/analysis';
 
@@ -15,14 +15,20 @@ export function buildAnalysis(fields: Partial<ExtractedFields> = {}): Analysis {
   };
 }
 
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
+/** Most actions write the draft to storage, so these helpers also wait for pending promises. */
+export async function pressButton(name: string): Promise<void> {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+export async function typeText(label: string, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** Opens AI import with `text` typed in. */
 export async function renderWithText(text: string, options?: SignedInDeviceOptions): Promise<TestDevice> {
   const device = await renderApp('/import', options);
-  fireEvent.changeText(await screen.findByLabelText('안내문'), text);
+  await typeText('안내문', text);
   return device;
 }
 
@@ -33,7 +39,7 @@ export async function renderDraft(
 ): Promise<TestDevice> {
   const device = await renderWithText(ANNOUNCEMENT, options);
   device.server.addRoute('POST /ai/analyse', () => ({ status: 200, body: analysis }));
-  pressButton('분석하기');
+  await pressButton('분석하기');
   await screen.findByText('이렇게 읽었어요');
   return device;
 }

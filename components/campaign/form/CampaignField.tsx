@@ -68,6 +68,7 @@ export function CampaignField({ form, name }: { form: CampaignForm; name: FieldN
     case 'fee':
     case 'manuscriptFee':
     case 'goodsValue':
+      return <ControlledAmountField {...fieldProps} labelTone="payment" />;
     case 'expenseAmount':
       return <ControlledAmountField {...fieldProps} />;
     case 'contactPhone':

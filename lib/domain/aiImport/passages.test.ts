@@ -49,3 +49,9 @@ test('an excerpt keeps the label above a passage', () => {
 test('an excerpt without passages is the start of the text', () => {
   expect(getExcerptOf('가'.repeat(500))).toBe(`${'가'.repeat(100)}…`);
 });
+
+test('an excerpt is cut between words', () => {
+  expect(getExcerptOf('제공 내역: 12인 플래터와 음료 2잔, 68,000원', '68,000원')).toBe(
+    '…플래터와 음료 2잔, [68,000원]',
+  );
+});

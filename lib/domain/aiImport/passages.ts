@@ -34,16 +34,19 @@ export function needsExcerpt(text: string): boolean {
   return text.length > MAX_UNABRIDGED_LENGTH || text.split('\n').length > MAX_UNABRIDGED_LINE_COUNT;
 }
 
+/** Like `takeLineEnd`, it cuts between words where it can, so that no number is shown in part. */
 function takeLineStart(text: string, length: number): string {
   const characters = [...(text.split('\n', 1)[0] ?? '')];
-  return characters.slice(0, length).join('') + (characters.length > length ? ELLIPSIS : '');
+  const start = characters.slice(0, length).join('');
+  return characters.length > length ? start.replace(/\s\S*$/, '') + ELLIPSIS : start;
 }
 
 /** A passage that starts a line keeps the line above, which is its label on campaign pages. */
 function takeLineEnd(text: string, length: number): string {
   const lastLine = text.replace(/\n+$/, ' ').split('\n').at(-1) ?? '';
   const characters = [...lastLine];
-  return (characters.length > length ? ELLIPSIS : '') + characters.slice(-length).join('');
+  const end = characters.slice(-length).join('');
+  return characters.length > length ? ELLIPSIS + end.replace(/^\S*\s/, '') : end;
 }
 
 /** Keeps the highlighted passages with a few words around each, one to a line. */

@@ -20,6 +20,9 @@ const (
 	MaxAmount             = 10_000_000_000
 )
 
+// MaxYearsFromToday bounds the dates of a draft in both directions. One beyond it is a misreading.
+const MaxYearsFromToday = 2
+
 // Campaign kinds.
 const (
 	KindTrial   = "trial"

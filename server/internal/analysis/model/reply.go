@@ -14,9 +14,6 @@ import (
 	"duedam/server/internal/seoul"
 )
 
-// A date this many years from today is taken for a mistake of the model.
-const maxYearsFromToday = 2
-
 var (
 	kinds        = []string{analysis.KindTrial, analysis.KindProduct, analysis.KindVisit, analysis.KindArticle}
 	platforms    = []string{analysis.PlatformBlog, analysis.PlatformInstagram, analysis.PlatformYouTube, analysis.PlatformOther}
@@ -127,7 +124,7 @@ func getList[Element any](r reply, name string) []Element {
 
 func (r reply) isDate(value string) bool {
 	date, err := time.Parse(time.DateOnly, value)
-	return err == nil && date.After(r.now.AddDate(-maxYearsFromToday, 0, 0)) && date.Before(r.now.AddDate(maxYearsFromToday, 0, 0))
+	return err == nil && date.After(r.now.AddDate(-analysis.MaxYearsFromToday, 0, 0)) && date.Before(r.now.AddDate(analysis.MaxYearsFromToday, 0, 0))
 }
 
 func isTimeOfDay(value string) bool {

@@ -123,11 +123,13 @@ func (d *document) interpretAmount(amount *amountToken, match labelMatch) labell
 		labelled.item.label = d.text[match.term.start:match.term.end]
 	}
 	for _, t := range amount.sentence.terms {
-		isInClause := t.clause == amount.clause && !hasAmountBetween(amount, t)
-		if isInClause && t.cues.has(cueAnyPlatform) && (t.start < amount.start || labelled.item.platform == 0) {
+		if !t.cues.has(cueAnyPlatform|cueTotal) || t.clause != amount.clause || hasAmountBetween(amount, t) {
+			continue
+		}
+		if t.cues.has(cueAnyPlatform) && (t.start < amount.start || labelled.item.platform == 0) {
 			labelled.item.platform = t.cues & cueAnyPlatform
 		}
-		labelled.isTotal = labelled.isTotal || isInClause && t.cues.has(cueTotal)
+		labelled.isTotal = labelled.isTotal || t.cues.has(cueTotal)
 	}
 	return labelled
 }

@@ -113,7 +113,11 @@ func (d *document) extendLatinName(name span) span {
 // isProperNoun rejects a capture that starts with a greeting, a date or a whole word of the vocabulary.
 func (d *document) isProperNoun(name span) bool {
 	firstWord, _, _ := strings.Cut(d.text[name.start:name.end], " ")
-	_, termEnd, isTerm := vocabulary.match(firstWord, 0)
+	cues, termEnd, isTerm := vocabulary.match(firstWord, 0)
+	// "Cafe Ondo" starts with a word of the vocabulary and is a name all the same.
+	if cues == cueVenue && len(firstWord) < name.end-name.start && isLatin(getRuneAt(firstWord, 0)) {
+		return true
+	}
 	isCommonWord := nonNames.isPrefixOf(firstWord) || monthNames.isPrefixOf(firstWord) || weekdays.isPrefixOf(firstWord)
 	isInflectedTerm := isTerm && (termEnd == len(firstWord) || (&cursor{firstWord, termEnd}).isBefore("은", "는", "이", "가", "을", "를", "에", "도", "단", "용", "하", "해", "되", "주"))
 	return !isCommonWord && !isInflectedTerm && !(&cursor{d.text, name.end}).isAfter("님", "까지", "에서", "에게")

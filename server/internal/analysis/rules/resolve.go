@@ -1,6 +1,10 @@
 package rules
 
-import "time"
+import (
+	"time"
+
+	"duedam/server/internal/analysis"
+)
 
 // maxPastDays is how far back a date without a year may lie before it is read as next year's.
 const maxPastDays = 30
@@ -11,12 +15,20 @@ func resolveDates(sentences []*sentence, today time.Time) {
 	for _, s := range sentences {
 		for _, token := range s.dates {
 			token.firstDate, token.lastDate = resolvePhrase(token, previous, today)
+			if !isNearToday(token.firstDate, today) || !isNearToday(token.lastDate, today) {
+				token.firstDate, token.lastDate = time.Time{}, time.Time{}
+			}
 			token.isUpcoming = token.lastDate.After(today)
 			if !token.lastDate.IsZero() {
 				previous = token
 			}
 		}
 	}
+}
+
+// isNearToday is false for a date such as a founding day, which no campaign's schedule can hold.
+func isNearToday(date, today time.Time) bool {
+	return date.After(today.AddDate(-analysis.MaxYearsFromToday, 0, 0)) && date.Before(today.AddDate(analysis.MaxYearsFromToday, 0, 0))
 }
 
 func resolvePhrase(token, previous *dateToken, today time.Time) (first, last time.Time) {

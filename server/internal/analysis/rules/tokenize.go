@@ -5,9 +5,12 @@ import (
 	"unicode/utf8"
 )
 
-// maxSentenceLength ends a sentence that has no punctuation. It bounds the search for each label,
-// which keeps the running time linear in the length of the text.
-const maxSentenceLength = 500
+// These end a sentence that has no punctuation. They bound the search for each label, which keeps
+// the running time linear in the length of the text.
+const (
+	maxSentenceLength     = 700
+	maxSentenceValueCount = 10
+)
 
 type tokenizer struct {
 	cursor
@@ -25,7 +28,7 @@ func tokenize(page layout) []*sentence {
 		if !t.readLink() && !t.readValue() && !t.readTerm() {
 			t.readCharacter()
 		}
-		if t.index-t.current.start > maxSentenceLength {
+		if t.index-t.current.start > maxSentenceLength || len(t.current.dates)+len(t.current.amounts) > maxSentenceValueCount {
 			t.endSentence()
 		}
 	}

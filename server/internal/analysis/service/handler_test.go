@@ -14,6 +14,7 @@ import (
 	"duedam/server/dev/testserver"
 	"duedam/server/internal/analysis"
 	"duedam/server/internal/analysis/service"
+	"duedam/server/internal/validation"
 )
 
 const announcement = "Selected! Visit 6/20, post blog review by 6/27, fee 50,000 won"
@@ -35,6 +36,18 @@ func TestRuleExtractorIsTheDefault(t *testing.T) {
 
 	assert.Equal(t, analysis.ExtractorTypeRules, result.ExtractorType)
 	assert.Equal(t, new("2027-06-27"), result.Draft.Deadline)
+}
+
+func TestResponseSatisfiesTheOpenAPISchema(t *testing.T) {
+	client := testserver.Start(t).SignInNewUser()
+	spec, err := validation.LoadSpec()
+	require.NoError(t, err)
+
+	for _, text := range []string{announcement + "\nBook: 02-000-0614 #cafe\nGuide https://example.com", "nothing to be found"} {
+		body := testserver.Decode[any](analyseText(client, text).RequireStatus(http.StatusOK))
+
+		require.NoError(t, spec.Components.Schemas["Analysis"].Value.VisitJSON(body, validation.SchemaOptions...))
+	}
 }
 
 func TestTextLengthCountsCodePoints(t *testing.T) {

@@ -498,7 +498,8 @@ paths:
       tags: [account]
       description: |
         Sends a one-time code to a Korean mobile number, within the limits of sign-in codes. Fails with
-        `invalid_phone` (400), `messaging_unavailable` (503, no gateway) or `message_not_sent` (503).
+        `invalid_phone` (400), `messaging_unavailable` (503, no gateway) or `message_not_sent` (503),
+        and with `too_many_requests_today` (429) after 20 codes for one account.
       requestBody:
         required: true
         content:
@@ -618,7 +619,9 @@ paths:
     post:
       operationId: requestDataCopy
       tags: [account]
-      description: Starts building a JSON archive, at most five times a day. Fails with `storage_unavailable` (503).
+      description: |
+        Starts building a JSON archive. Fails with `storage_unavailable` (503), or with `too_many_requests_today`
+        (429) after five in a day.
       responses:
         '202': { $ref: '#/components/responses/CurrentDataCopy' }
         default: { $ref: '#/components/responses/Error' }

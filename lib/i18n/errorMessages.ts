@@ -25,6 +25,7 @@ const REQUEST_MESSAGE_KEYS: Record<string, MessageKey> = {
   provider_unavailable: 'social.unavailable',
   unknown_provider: 'social.unavailable',
   rate_limited: 'signIn.rateLimited',
+  too_many_requests_today: 'signIn.dailyLimitReached',
 };
 
 /** Returns why an edit was rejected, by the phone or by the server. */

@@ -23,6 +23,7 @@ export const signIn = defineMessages({
     invalidCode: '인증번호가 맞지 않아요. 다시 확인해 주세요.',
     expiredCode: '만료된 인증번호예요. 새로 받아 주세요.',
     tooManyAttempts: '여러 번 틀려서 이 인증번호는 쓸 수 없어요. 새로 받아 주세요.',
+    dailyLimitReached: '오늘은 더 요청할 수 없어요. 내일 다시 시도해 주세요.',
     rateLimited: '요청이 너무 많아요. 10분 뒤에 다시 시도해 주세요.',
   },
   en: {
@@ -50,6 +51,7 @@ export const signIn = defineMessages({
     invalidCode: 'That code isn’t right. Please check it.',
     expiredCode: 'That code has expired. Request a new one.',
     tooManyAttempts: 'Too many wrong attempts. Request a new code.',
+    dailyLimitReached: 'You’ve reached today’s limit. Try again tomorrow.',
     rateLimited: 'Too many requests. Try again in 10 minutes.',
   },
 });

@@ -143,7 +143,7 @@ func TestCodesPerAccountAreLimitedAcrossNumbers(t *testing.T) {
 		server.RequestPhoneCode(client, fmt.Sprintf("010-0000-%04d", index))
 	}
 
-	requestCode(client, testPhone).RequireError(http.StatusTooManyRequests, "rate_limited")
+	requestCode(client, testPhone).RequireError(http.StatusTooManyRequests, "too_many_requests_today")
 }
 
 func TestGatewayFailureIsReportedWithoutLoggingTheNumber(t *testing.T) {

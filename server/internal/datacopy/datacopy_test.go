@@ -165,7 +165,7 @@ func TestSixthRequestOfADayIsRefused(t *testing.T) {
 		f.server.AdvanceTime(time.Hour)
 	}
 
-	f.client.Send(http.MethodPost, path, nil).RequireError(http.StatusTooManyRequests, "rate_limited")
+	f.client.Send(http.MethodPost, path, nil).RequireError(http.StatusTooManyRequests, "too_many_requests_today")
 }
 
 func TestRequestWithoutStorageIsRefused(t *testing.T) {

@@ -25,7 +25,7 @@ const (
 )
 
 var (
-	requestLimit = ratelimit.Limit{RequestCount: 5, Window: 24 * time.Hour}
+	requestLimit = ratelimit.NewDailyLimit(5)
 
 	errStorageUnavailable = apperror.New(http.StatusServiceUnavailable, "storage_unavailable", "no object storage is configured")
 	errNotEnqueued        = apperror.New(http.StatusServiceUnavailable, "unavailable", "the archive job could not be enqueued")

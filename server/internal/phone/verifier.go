@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -21,7 +20,7 @@ const (
 )
 
 // accountLimit adds to the limits of otp.Codes: every message costs money and may reach a stranger.
-var accountLimit = ratelimit.Limit{RequestCount: 20, Window: 24 * time.Hour}
+var accountLimit = ratelimit.NewDailyLimit(20)
 
 var codeMessageFormats = map[string]string{
 	"ko": "[듀담] 인증번호 %s\n%.0f분 안에 앱에 입력해 주세요.",

@@ -2,6 +2,7 @@
 package ratelimit
 
 import (
+	"cmp"
 	"context"
 	"crypto/sha256"
 	"fmt"
@@ -17,6 +18,13 @@ import (
 type Limit struct {
 	RequestCount int
 	Window       time.Duration
+	// ErrorCode replaces "rate_limited", so that the app can say how long to wait.
+	ErrorCode string
+}
+
+// NewDailyLimit returns a limit of requestCount requests in 24 hours.
+func NewDailyLimit(requestCount int) Limit {
+	return Limit{RequestCount: requestCount, Window: 24 * time.Hour, ErrorCode: "too_many_requests_today"}
 }
 
 // Limiter enforces fixed-window limits.
@@ -35,7 +43,7 @@ func New(db *gorm.DB, now func() time.Time) *Limiter {
 	return &Limiter{db: db, now: now}
 }
 
-// Consume counts one request for key and returns a 429 "rate_limited" error when it exceeds limit.
+// Consume counts one request for key and returns a 429 error when it exceeds limit.
 func (l *Limiter) Consume(ctx context.Context, key string, limit Limit) error {
 	now := l.now()
 	keyHash := sha256.Sum256([]byte(key))
@@ -56,7 +64,7 @@ func (l *Limiter) Consume(ctx context.Context, key string, limit Limit) error {
 	if current.RequestCount > limit.RequestCount {
 		return &apperror.Error{
 			Status:     http.StatusTooManyRequests,
-			Code:       "rate_limited",
+			Code:       cmp.Or(limit.ErrorCode, "rate_limited"),
 			Message:    fmt.Sprintf("at most %d requests are allowed in %s", limit.RequestCount, limit.Window),
 			RetryAfter: current.ExpiresAt.Sub(now),
 		}

@@ -9,10 +9,16 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"duedam/server/dev/testserver"
-	"duedam/server/internal/api"
-	"duedam/server/internal/records"
 	"duedam/server/internal/seoul"
 )
+
+type listedRecord struct {
+	Status, PaidDate string
+}
+
+func listRecords(client *testserver.Client, path string) []listedRecord {
+	return testserver.Decode[struct{ Items []listedRecord }](client.Send(http.MethodGet, path, nil).RequireStatus(http.StatusOK)).Items
+}
 
 func seedAccount(t *testing.T, server *testserver.Server) *testserver.Client {
 	t.Helper()
@@ -25,7 +31,7 @@ func seedAccount(t *testing.T, server *testserver.Server) *testserver.Client {
 func TestSampleHasEveryCampaignAndSettlementStatus(t *testing.T) {
 	client := seedAccount(t, testserver.Start(t))
 	listStatuses := func(path string) (statuses []string) {
-		for _, item := range testserver.Decode[struct{ Items []struct{ Status string } }](client.Send(http.MethodGet, path, nil)).Items {
+		for _, item := range listRecords(client, path) {
 			statuses = append(statuses, item.Status)
 		}
 		return statuses
@@ -42,9 +48,8 @@ func TestSampleHasSixMonthsOfPastPaymentsOnAnyDay(t *testing.T) {
 		require.NoError(t, err)
 		server.SetTime(now)
 
-		settlements, err := records.ListAll[struct{ PaidDate string }](t.Context(), server.DB, seedAccount(t, server).User.ID, api.EntitySettlement)
+		settlements := listRecords(seedAccount(t, server), "/settlements")
 
-		require.NoError(t, err)
 		paidMonths := map[string]bool{}
 		for _, settlement := range settlements {
 			if settlement.PaidDate != "" {

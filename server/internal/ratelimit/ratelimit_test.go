@@ -49,3 +49,8 @@ func TestConcurrentRequestsCannotExceedTheLimit(t *testing.T) {
 
 	assert.Equal(t, int32(5), allowedCount.Load())
 }
+
+func TestIPv6AddressesOfOneSubscriberShareALimit(t *testing.T) {
+	assert.Equal(t, ratelimit.GetSubscriberAddress("2001:db8:0:1::1"), ratelimit.GetSubscriberAddress("2001:db8:0:1:ffff::2"))
+	assert.NotEqual(t, ratelimit.GetSubscriberAddress("2001:db8:0:1::1"), ratelimit.GetSubscriberAddress("2001:db8:0:2::1"))
+}

@@ -2,7 +2,6 @@ package records
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"maps"
 	"net/http"
@@ -158,22 +157,4 @@ func findRecords(query *gorm.DB) ([]*record, error) {
 		}
 	}
 	return found, nil
-}
-
-// ListAll decodes every live record of entity into T, which may declare any of the fields, "id" and "updatedAt".
-func ListAll[T any](ctx context.Context, db *gorm.DB, userID uuid.UUID, entity api.Entity) ([]T, error) {
-	var rows []recordRow
-	if err := selectLive(db.WithContext(ctx), userID, entity).Select("id, updated_at, fields").Find(&rows).Error; err != nil {
-		return nil, fmt.Errorf("list %s records: %w", entity, err)
-	}
-	values := make([]T, len(rows))
-	for index, row := range rows {
-		metadata := fmt.Appendf(nil, `{"id":%q,"updatedAt":%q}`, row.ID, newTimestamp(row.UpdatedAt))
-		for _, document := range [][]byte{row.Fields, metadata} {
-			if err := json.Unmarshal(document, &values[index]); err != nil {
-				return nil, fmt.Errorf("decode %s %s: %w", entity, row.ID, err)
-			}
-		}
-	}
-	return values, nil
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import { useNow } from '@/hooks/useNow';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useNow } from '@/hooks/data/useNow';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { isEventOverdue, type ScheduleEvent } from '@/lib/domain/agenda/events';
 import { toEpochMs, type DateString } from '@/lib/domain/dates';
-import { isEventOverdue, type ScheduleEvent } from '@/lib/domain/events';
 import { formatDDay } from '@/lib/i18n/formatters';
 import { getEventTone } from '@/lib/theme/eventAppearance';
 

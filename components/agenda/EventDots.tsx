@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dot } from '@/components/ui/Badge';
+import { isEventOverdue, type ScheduleEvent } from '@/lib/domain/agenda/events';
 import type { DateString } from '@/lib/domain/dates';
-import { isEventOverdue, type ScheduleEvent } from '@/lib/domain/events';
 import { getEventTone } from '@/lib/theme/eventAppearance';
 import type { Tone } from '@/lib/theme/palette';
 

@@ -4,10 +4,10 @@ import { shallow } from 'zustand/shallow';
 
 import { CardSegment } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCampaignRowActions } from '@/hooks/useCampaignRowActions';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { isEventOverdue, type ScheduleEvent } from '@/lib/domain/events';
+import { useCampaignRowActions } from '@/hooks/campaign/useCampaignRowActions';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { isEventOverdue, type ScheduleEvent } from '@/lib/domain/agenda/events';
 import { formatEventDetail } from '@/lib/i18n/eventLabels';
 import { EVENT_ICONS, getEventTone } from '@/lib/theme/eventAppearance';
 

@@ -5,7 +5,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/SectionHeading';
 import { SkeletonBar } from '@/components/ui/Skeleton';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 const ROWS = [
   { field: 'visitDate', tone: 'visit', width: 140 },

@@ -7,10 +7,10 @@ import { RowsCard } from '@/components/ui/Card';
 import { ControlledTextField } from '@/components/ui/form/ControlledFields';
 import { OptionSheet } from '@/components/ui/layout/OptionSheet';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useTranslator } from '@/hooks/useTranslator';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getDraftLayout } from '@/lib/domain/aiImport/draftLayout';
-import { listFieldsInDisplayOrder, type FieldName } from '@/lib/domain/campaignFormLayout';
+import { listFieldsInDisplayOrder, type FieldName } from '@/lib/domain/campaign/campaignFormLayout';
 import { MAX_NAME_LENGTH } from '@/lib/domain/limits';
 import { CAMPAIGN_KINDS } from '@/lib/domain/records';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Notice } from '@/components/ui/Notice';
-import { useAiDraft } from '@/hooks/useAiDraft';
-import { useIncomingShares } from '@/hooks/useIncomingShares';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useAiDraft } from '@/hooks/aiImport/useAiDraft';
+import { useIncomingShares } from '@/hooks/aiImport/useIncomingShares';
+import { useSnackbar } from '@/hooks/ui/useSnackbar';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 import { DraftReview } from './DraftReview';
 import { TextEntry } from './TextEntry';

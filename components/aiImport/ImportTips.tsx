@@ -5,7 +5,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { SPACING } from '@/lib/theme/metrics';
 
 export function ImportTips(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { MAX_LONG_TEXT_LENGTH } from '@/lib/domain/limits';
 import { formatNumber } from '@/lib/i18n/formatters';
 import type { AiDraft } from '@/lib/store/aiDraftStorage';

@@ -3,10 +3,10 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { usePalette } from '@/hooks/usePalette';
-import { useServices } from '@/hooks/useServices';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useServices } from '@/hooks/data/useServices';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useSnackbar } from '@/hooks/ui/useSnackbar';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { isBlank } from '@/lib/domain/parsers/text';
 import type { AiDraft } from '@/lib/store/aiDraftStorage';
 import { SPACING } from '@/lib/theme/metrics';

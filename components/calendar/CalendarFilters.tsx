@@ -2,9 +2,9 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { Chip, ChipScroller } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/layout/OptionSheet';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { EVENT_CATEGORIES, type CalendarFilter, type EventCategory } from '@/lib/domain/calendarMonth';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { EVENT_CATEGORIES, type CalendarFilter, type EventCategory } from '@/lib/domain/agenda/calendarMonth';
 import { PLATFORMS } from '@/lib/domain/records';
 import { EVENT_TONES } from '@/lib/theme/eventAppearance';
 

@@ -5,7 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import type { ScheduleEvent } from '@/lib/domain/agenda/events';
 import {
   addMonths,
   getFirstDateOfMonth,
@@ -13,7 +14,6 @@ import {
   listMonthWeeks,
   type DateString,
 } from '@/lib/domain/dates';
-import type { ScheduleEvent } from '@/lib/domain/events';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { DayCell, WEEKEND_COLORS } from './DayCell';

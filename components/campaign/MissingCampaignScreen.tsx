@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useHasLoaded, useIsDeleted } from '@/hooks/useRecords';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useHasLoaded, useIsDeleted } from '@/hooks/data/useRecords';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 /** Stands in for a campaign that is still loading, was deleted, or is unknown on this device. */
 export function MissingCampaignScreen({ campaignId }: { campaignId: string }): ReactElement {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ControlledTextField } from '@/components/ui/form/ControlledFields';
 import { IconButton } from '@/components/ui/IconButton';
-import { useServices } from '@/hooks/useServices';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useServices } from '@/hooks/data/useServices';
+import { useSnackbar } from '@/hooks/ui/useSnackbar';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { parseUrl } from '@/lib/domain/parsers/url';
 import { SPACING } from '@/lib/theme/metrics';
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Fab } from '@/components/ui/Fab';
-import { useActionMenu } from '@/hooks/useActionMenu';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useActionMenu } from '@/hooks/ui/useActionMenu';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { DateString } from '@/lib/domain/dates';
 
 /** `date` is filled in on the campaign form. */

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipScroller } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/layout/OptionSheet';
-import { useTranslator } from '@/hooks/useTranslator';
-import type { CampaignList, StatusFilter } from '@/lib/domain/campaignList';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import type { CampaignList, StatusFilter } from '@/lib/domain/campaign/campaignList';
 import { CAMPAIGN_KINDS, CAMPAIGN_STATUSES, type CampaignKind } from '@/lib/domain/records';
 import { formatNumber } from '@/lib/i18n/formatters';
 import type { Translate } from '@/lib/i18n/translator';

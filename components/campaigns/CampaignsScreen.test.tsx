@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCampaign, buildRecordSet } from '@/dev/testing/recordBuilders';
 import { recordListRowRenders } from '@/dev/testing/recordListRowRenders';
 import { renderApp } from '@/dev/testing/renderApp';
-import { createCampaignEdit } from '@/lib/domain/campaignEdits';
+import { createCampaignEdit } from '@/lib/domain/campaign/campaignEdits';
 
 const serum = buildCampaign({
   title: '수분 앰플',

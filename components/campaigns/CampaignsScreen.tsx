@@ -8,11 +8,11 @@ import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { useHasLoaded, useRecords } from '@/hooks/useRecords';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { getCampaignList, type CampaignFilter, type StatusFilter } from '@/lib/domain/campaignList';
+import { useHasLoaded, useRecords } from '@/hooks/data/useRecords';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getCampaignList, type CampaignFilter, type StatusFilter } from '@/lib/domain/campaign/campaignList';
 import type { Campaign, CampaignKind } from '@/lib/domain/records';
 import { SPACING } from '@/lib/theme/metrics';
 

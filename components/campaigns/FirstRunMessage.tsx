@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { EVENT_ICONS, EVENT_TONES } from '@/lib/theme/eventAppearance';
 
 const TILES = (['visit', 'deadline', 'payment'] as const).map((type) => ({

@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePalette } from '@/hooks/usePalette';
-import { useTranslator } from '@/hooks/useTranslator';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/lib/theme/typography';
 

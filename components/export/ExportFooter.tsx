@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
-import type { ExportState } from '@/hooks/useWorkbookExport';
+import type { ExportState } from '@/hooks/export/useWorkbookExport';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { formatNumber } from '@/lib/i18n/formatters';
 import { SPACING } from '@/lib/theme/metrics';
 

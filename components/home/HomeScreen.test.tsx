@@ -10,7 +10,7 @@ import {
 } from '@/dev/testing/recordBuilders';
 import { recordListRowRenders } from '@/dev/testing/recordListRowRenders';
 import { renderApp } from '@/dev/testing/renderApp';
-import { createCampaignEdit } from '@/lib/domain/campaignEdits';
+import { createCampaignEdit } from '@/lib/domain/campaign/campaignEdits';
 import { toEpochMs, toInstant } from '@/lib/domain/dates';
 import { getPlatformPostId } from '@/lib/domain/recordIds';
 import type { Campaign } from '@/lib/domain/records';

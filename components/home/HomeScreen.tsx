@@ -13,12 +13,12 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { Text } from '@/components/ui/Text';
-import { useHasLoaded, useRecords } from '@/hooks/useRecords';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { getAgenda } from '@/lib/domain/agenda';
-import { listOpenEvents } from '@/lib/domain/events';
+import { useHasLoaded, useRecords } from '@/hooks/data/useRecords';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getAgenda } from '@/lib/domain/agenda/agenda';
+import { listOpenEvents } from '@/lib/domain/agenda/events';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { createHomeItems, type HomeItem } from './homeItems';

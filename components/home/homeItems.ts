@@ -1,6 +1,6 @@
 import type { SectionHeadingProps } from '@/components/ui/SectionHeading';
-import type { Agenda } from '@/lib/domain/agenda';
-import type { ScheduleEvent } from '@/lib/domain/events';
+import type { Agenda } from '@/lib/domain/agenda/agenda';
+import type { ScheduleEvent } from '@/lib/domain/agenda/events';
 import type { Campaign } from '@/lib/domain/records';
 import type { MessageKey, Translator } from '@/lib/i18n/translator';
 

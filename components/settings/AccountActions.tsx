@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { RowsCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useConfirm } from '@/hooks/useConfirm';
-import { useRequest } from '@/hooks/useRequest';
-import { useServices } from '@/hooks/useServices';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useRequest } from '@/hooks/data/useRequest';
+import { useServices } from '@/hooks/data/useServices';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { deleteAccount } from '@/lib/api/account';
 
 export function AccountActions(): ReactElement {

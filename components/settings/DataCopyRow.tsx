@@ -3,10 +3,10 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { FieldMessage } from '@/components/ui/form/FieldMessage';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRequest } from '@/hooks/useRequest';
-import { useServices } from '@/hooks/useServices';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useRequest } from '@/hooks/data/useRequest';
+import { useServices } from '@/hooks/data/useServices';
+import { useSnackbar } from '@/hooks/ui/useSnackbar';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { createDataCopyUrl } from '@/lib/api/dataCopy';
 
 export function DataCopyRow(): ReactElement {

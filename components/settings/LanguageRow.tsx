@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { OptionSheet } from '@/components/ui/layout/OptionSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Option } from '@/components/ui/PillSelector';
-import { useSaveSettings } from '@/hooks/useSaveSettings';
-import { useSettings } from '@/hooks/useSettings';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSaveSettings } from '@/hooks/data/useSaveSettings';
+import { useSettings } from '@/hooks/data/useSettings';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { Language } from '@/lib/domain/records';
 
 export function LanguageRow(): ReactElement {

@@ -6,7 +6,7 @@ import { ListScreen } from '@/components/ui/layout/ListScreen';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 type License = (typeof licenses)[number];
 

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { CodeEntry } from '@/components/signIn/CodeEntry';
 import { RecipientEntry } from '@/components/signIn/RecipientEntry';
 import { Sheet } from '@/components/ui/layout/Sheet';
-import { useServices } from '@/hooks/useServices';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useServices } from '@/hooks/data/useServices';
+import { useSnackbar } from '@/hooks/ui/useSnackbar';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { requestPhoneCode, verifyPhoneCode, type Account } from '@/lib/api/account';
 import { formatPhone, parseMobilePhone } from '@/lib/domain/parsers/phone';
 

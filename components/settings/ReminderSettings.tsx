@@ -5,11 +5,11 @@ import { OptionSheet } from '@/components/ui/layout/OptionSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionHeading';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useSaveSettings } from '@/hooks/useSaveSettings';
-import { useServices } from '@/hooks/useServices';
-import { useSettings } from '@/hooks/useSettings';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSaveSettings } from '@/hooks/data/useSaveSettings';
+import { useServices } from '@/hooks/data/useServices';
+import { useSettings } from '@/hooks/data/useSettings';
+import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { REMINDER_LEAD_HOURS, type ReminderLeadHours } from '@/lib/domain/records';
 import type { Translate } from '@/lib/i18n/translator';
 

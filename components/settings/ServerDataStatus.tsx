@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import type { ServerData } from '@/hooks/useServerData';
-import { useTranslator } from '@/hooks/useTranslator';
+import type { ServerData } from '@/hooks/data/useServerData';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { SPACING } from '@/lib/theme/metrics';
 
 /** Stands where server data will be, while it loads or after it failed to. */

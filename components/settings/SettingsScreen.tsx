@@ -7,9 +7,9 @@ import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/SectionHeading';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useServerData } from '@/hooks/useServerData';
-import { useServices } from '@/hooks/useServices';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useServerData } from '@/hooks/data/useServerData';
+import { useServices } from '@/hooks/data/useServices';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getAccount } from '@/lib/api/account';
 
 import { AccountActions } from './AccountActions';

@@ -4,9 +4,9 @@ import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useServerData } from '@/hooks/useServerData';
-import { useServices } from '@/hooks/useServices';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useServerData } from '@/hooks/data/useServerData';
+import { useServices } from '@/hooks/data/useServices';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getSummaryPreview } from '@/lib/api/account';
 
 import { ServerDataStatus } from './ServerDataStatus';

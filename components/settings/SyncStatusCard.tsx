@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { RowsCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSession } from '@/hooks/useSession';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSession } from '@/hooks/data/useSession';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getSeoulTime } from '@/lib/domain/dates';
 import { joinDetails } from '@/lib/i18n/labels';
 

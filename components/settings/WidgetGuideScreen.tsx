@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
-import { usePalette } from '@/hooks/usePalette';
-import { useTranslator } from '@/hooks/useTranslator';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 export function WidgetGuideScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 /** From this amount on, the display size does not fit a 320-point screen. */
 const LONG_AMOUNT = 1_000_000_000;

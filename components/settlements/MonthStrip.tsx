@@ -3,9 +3,9 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePalette } from '@/hooks/usePalette';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useToday } from '@/hooks/data/useToday';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getYear, type MonthString } from '@/lib/domain/dates';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/metrics';
 

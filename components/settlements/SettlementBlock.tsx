@@ -5,11 +5,11 @@ import { Card, RowsCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { Campaign, Settlement } from '@/lib/domain/records';
-import { isAutomaticSettlementAhead, listCampaignSettlements } from '@/lib/domain/settlements';
-import { getNetAmount, getTaxWithheld, isNetAmountEstimated } from '@/lib/domain/withholding';
+import { isAutomaticSettlementAhead, listCampaignSettlements } from '@/lib/domain/settlement/settlements';
+import { getNetAmount, getTaxWithheld, isNetAmountEstimated } from '@/lib/domain/settlement/withholding';
 
 import { Footnote } from './Footnote';
 import { SettlementRow } from './SettlementRow';

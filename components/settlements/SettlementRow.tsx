@@ -6,20 +6,20 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
-import { useActionMenu } from '@/hooks/useActionMenu';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
+import { useToday } from '@/hooks/data/useToday';
+import { useActionMenu } from '@/hooks/ui/useActionMenu';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { countDaysBetween, type DateString } from '@/lib/domain/dates';
-import { getSettlementDate, type SettlementEntry } from '@/lib/domain/monthlySettlements';
 import type { Settlement } from '@/lib/domain/records';
+import { getSettlementDate, type SettlementEntry } from '@/lib/domain/settlement/monthlySettlements';
 import {
   getSettlementDisplayStatus,
   isSettlementCounted,
   isSettlementPaid,
   isSettlementUnpaid,
   type SettlementDisplayStatus,
-} from '@/lib/domain/settlements';
+} from '@/lib/domain/settlement/settlements';
 import { joinDetails } from '@/lib/i18n/labels';
 import type { Translator } from '@/lib/i18n/translator';
 import type { Tone } from '@/lib/theme/palette';

@@ -12,18 +12,18 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StatCard, StatCardRow } from '@/components/ui/StatCard';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { ValueRow } from '@/components/ui/ValueRow';
-import { useHasLoaded, useRecords } from '@/hooks/useRecords';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useHasLoaded, useRecords } from '@/hooks/data/useRecords';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getMonth, getYear, type MonthString } from '@/lib/domain/dates';
 import {
   getLaterUnpaidTotal,
   getMonthlySettlements,
   listSettlementMonths,
   type SettlementEntry,
-} from '@/lib/domain/monthlySettlements';
-import { hasCountedSettlement } from '@/lib/domain/settlements';
+} from '@/lib/domain/settlement/monthlySettlements';
+import { hasCountedSettlement } from '@/lib/domain/settlement/settlements';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Footnote } from './Footnote';

@@ -6,7 +6,7 @@ import { buildUpsert } from '@/dev/testing/editBuilders';
 import { buildCampaign, buildRecordSet } from '@/dev/testing/recordBuilders';
 import { renderApp } from '@/dev/testing/renderApp';
 import { startSignedInDevice } from '@/dev/testing/testServices';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
 
 import { AppProviders } from './AppProviders';
 import { RenderErrorBoundary } from './RecoveryScreen';

@@ -7,10 +7,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { PaletteContext } from '@/hooks/usePalette';
-import { ServicesContext } from '@/hooks/useServices';
-import { useSettings } from '@/hooks/useSettings';
-import { TranslatorContext } from '@/hooks/useTranslator';
+import { ServicesContext } from '@/hooks/data/useServices';
+import { useSettings } from '@/hooks/data/useSettings';
+import { PaletteContext } from '@/hooks/ui/usePalette';
+import { TranslatorContext } from '@/hooks/ui/useTranslator';
 import type { Language } from '@/lib/domain/records';
 import { getTranslator, resolveLanguage } from '@/lib/i18n/translator';
 import type { Services } from '@/lib/store/services';

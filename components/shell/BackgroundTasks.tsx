@@ -1,8 +1,8 @@
-import { useExportCleanup } from '@/hooks/useExportCleanup';
-import { useRejectionNotice } from '@/hooks/useRejectionNotice';
-import { useReminders } from '@/hooks/useReminders';
-import { useShareNavigation } from '@/hooks/useShareNavigation';
-import { useWidgetUpdates } from '@/hooks/useWidgetUpdates';
+import { useShareNavigation } from '@/hooks/aiImport/useShareNavigation';
+import { useRejectionNotice } from '@/hooks/data/useRejectionNotice';
+import { useExportCleanup } from '@/hooks/export/useExportCleanup';
+import { useReminders } from '@/hooks/reminders/useReminders';
+import { useWidgetUpdates } from '@/hooks/widget/useWidgetUpdates';
 
 /** Hosts the hooks that run without a screen, signed in or not. It is a leaf, so they re-render nothing else. */
 export function BackgroundTasks(): null {

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Overlay } from '@/components/ui/layout/Overlay';
 import { Text } from '@/components/ui/Text';
-import { ConfirmContext, type ConfirmRequest, type RequestConfirmation } from '@/hooks/useConfirm';
-import { useTranslator } from '@/hooks/useTranslator';
+import { ConfirmContext, type ConfirmRequest, type RequestConfirmation } from '@/hooks/ui/useConfirm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { SPACING } from '@/lib/theme/metrics';
 
 interface PendingConfirmation extends ConfirmRequest {

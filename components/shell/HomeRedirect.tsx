@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/data/useSession';
 
 /** Returns to the existing Home screen instead of stacking a second one. */
 export function HomeRedirect(): null {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePalette } from '@/hooks/usePalette';
-import { useTranslator } from '@/hooks/useTranslator';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { MessageKey } from '@/lib/i18n/translator';
 
 import { SyncBanner } from './SyncBanner';

@@ -2,8 +2,8 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 
-import { usePalette } from '@/hooks/usePalette';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/data/useSession';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 import { BackgroundTasks } from './BackgroundTasks';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { Text } from '@/components/ui/Text';
-import { SnackbarContext, SnackbarVisibilityContext, type ShowSnackbar } from '@/hooks/useSnackbar';
+import { SnackbarContext, SnackbarVisibilityContext, type ShowSnackbar } from '@/hooks/ui/useSnackbar';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { TYPOGRAPHY } from '@/lib/theme/typography';
 

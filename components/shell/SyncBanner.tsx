@@ -4,9 +4,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePalette } from '@/hooks/usePalette';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { joinDetails } from '@/lib/i18n/labels';
 import { MIN_TOUCH_SIZE, PAGE_PADDING, SPACING } from '@/lib/theme/metrics';
 

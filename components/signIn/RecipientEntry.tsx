@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { TextField, type TextFieldProps } from '@/components/ui/form/TextField';
-import { useRequest } from '@/hooks/useRequest';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useRequest } from '@/hooks/data/useRequest';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { ParseResult } from '@/lib/domain/parsers/parseResult';
 
 interface RecipientEntryProps extends Omit<TextFieldProps, 'value'> {

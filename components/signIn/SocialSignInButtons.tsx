@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { usePalette } from '@/hooks/usePalette';
-import { useRequest } from '@/hooks/useRequest';
-import { useServices } from '@/hooks/useServices';
-import { useSocialProviders } from '@/hooks/useSocialProviders';
-import { useStartSession } from '@/hooks/useStartSession';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSocialProviders } from '@/hooks/account/useSocialProviders';
+import { useStartSession } from '@/hooks/account/useStartSession';
+import { useRequest } from '@/hooks/data/useRequest';
+import { useServices } from '@/hooks/data/useServices';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { signInWithProvider } from '@/lib/api/socialSignIn';
 import { SPACING } from '@/lib/theme/metrics';
 

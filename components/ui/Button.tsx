@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/metrics';
 import { getContentColor, type ContentColor, type Palette } from '@/lib/theme/palette';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { MIN_TOUCH_SIZE, PAGE_PADDING, RADIUS, SPACING } from '@/lib/theme/metrics';
 import type { Tone } from '@/lib/theme/palette';
 

@@ -1,8 +1,8 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
-import { SnackbarVisibilityContext } from '@/hooks/useSnackbar';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { SnackbarVisibilityContext } from '@/hooks/ui/useSnackbar';
 import { RADIUS } from '@/lib/theme/metrics';
 
 import { Icon } from './Icon';

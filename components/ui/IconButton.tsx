@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/metrics';
 import type { ContentColor } from '@/lib/theme/palette';
 

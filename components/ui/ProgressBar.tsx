@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { RADIUS } from '@/lib/theme/metrics';
 import { getContentColor, type ContentColor } from '@/lib/theme/palette';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
-import { useTranslator } from '@/hooks/useTranslator';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Card, RowsCard } from './Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { getContentColor, type ContentColor } from '@/lib/theme/palette';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/lib/theme/typography';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** `highlight` tints the background and suits rows; `fade` suits filled controls. */

@@ -5,8 +5,8 @@ import { RowsCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/SectionHeading';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { Campaign } from '@/lib/domain/records';
 import { getStatusLabel, joinDetails } from '@/lib/i18n/labels';
 

@@ -12,9 +12,9 @@ import {
 import { FieldMessage } from '@/components/ui/form/FieldMessage';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { useSettings } from '@/hooks/useSettings';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSettings } from '@/hooks/data/useSettings';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { addDays } from '@/lib/domain/dates';
 import { MAX_NAME_LENGTH } from '@/lib/domain/limits';
 import type { ChecklistCategory } from '@/lib/domain/wedding/checklist';

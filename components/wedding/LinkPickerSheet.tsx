@@ -5,8 +5,8 @@ import { RowsCard } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useTranslator } from '@/hooks/useTranslator';
-import { searchCampaigns } from '@/lib/domain/search';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { searchCampaigns } from '@/lib/domain/campaign/search';
 
 const MAX_ROW_COUNT = 30;
 /** A shorter list is quicker to read than to search. */

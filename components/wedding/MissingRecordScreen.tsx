@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { useHasLoaded } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useHasLoaded } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 /** Replaces an editor whose record was deleted or has not arrived yet. */
 export function MissingRecordScreen({ title, message }: { title: string; message: string }): ReactElement {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/Icon';
-import { useActionMenu, type MenuAction } from '@/hooks/useActionMenu';
-import { usePalette } from '@/hooks/usePalette';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useActionMenu, type MenuAction } from '@/hooks/ui/useActionMenu';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/metrics';
 
 interface MoveHandleProps {

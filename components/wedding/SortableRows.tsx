@@ -10,8 +10,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Divider } from '@/components/ui/Card';
-import { usePalette } from '@/hooks/usePalette';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/data/useServices';
+import { usePalette } from '@/hooks/ui/usePalette';
 
 import { getDragState, getRowShift, type DragState } from './dragLayout';
 

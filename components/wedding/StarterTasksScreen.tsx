@@ -7,14 +7,14 @@ import { DateField } from '@/components/ui/form/PickerField';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Section } from '@/components/ui/SectionHeading';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { navigateBack } from '@/hooks/navigateBack';
-import { useChecklistCategories } from '@/hooks/useChecklistCategories';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useSaveWeddingDate } from '@/hooks/useSaveWeddingDate';
-import { useServices } from '@/hooks/useServices';
-import { useSettings } from '@/hooks/useSettings';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
+import { useServices } from '@/hooks/data/useServices';
+import { useSettings } from '@/hooks/data/useSettings';
+import { useToday } from '@/hooks/data/useToday';
+import { navigateBack } from '@/hooks/ui/navigateBack';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { useChecklistCategories } from '@/hooks/wedding/useChecklistCategories';
+import { useSaveWeddingDate } from '@/hooks/wedding/useSaveWeddingDate';
 import type { ChecklistCategory } from '@/lib/domain/wedding/checklist';
 import {
   listStarterTasks,
@@ -70,13 +70,11 @@ export function StarterTasksScreen(): ReactElement {
     const edits = groups.flatMap(({ category, tasks }) =>
       planStarterItems(
         category,
-        tasks
-          .filter(isSelected)
-          .map(({ key, dueDate }) => ({
-            id: dependencies.createId(),
-            title: t(`weddingStarter.${key}`),
-            dueDate,
-          })),
+        tasks.filter(isSelected).map(({ key, dueDate }) => ({
+          id: dependencies.createId(),
+          title: t(`weddingStarter.${key}`),
+          dueDate,
+        })),
       ),
     );
     setSubmittedCategories(categories);

@@ -19,14 +19,32 @@ function listBundledModules(platform: string): string[] {
 const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 execFileSync(
   'npx',
-  ['expo', 'export', ...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...bytecodeArguments],
-  { stdio: 'inherit', env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_NO_DOTENV: '1', API_BASE_URL: 'https://api.example.com' } },
+  [
+    'expo',
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+    ...bytecodeArguments,
+  ],
+  {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      EXPO_NO_DOTENV: '1',
+      API_BASE_URL: 'https://api.example.com',
+    },
+  },
 );
 
 for (const platform of PLATFORMS) {
   const modules = listBundledModules(platform);
-  if (!modules.some((path) => /^\/?lib\/native\//.test(path))) throw new Error(`The ${platform} source map lists no module of lib/native.`);
+  if (!modules.some((path) => /^\/?lib\/native\//.test(path)))
+    throw new Error(`The ${platform} source map lists no module of lib/native.`);
   const developmentModules = modules.filter((path) => DEVELOPMENT_MODULE.test(path));
-  if (developmentModules.length > 0) throw new Error(`The ${platform} bundle contains ${developmentModules.join(', ')}.`);
+  if (developmentModules.length > 0)
+    throw new Error(`The ${platform} bundle contains ${developmentModules.join(', ')}.`);
   console.log(`${platform}: ${modules.length} modules, none from dev/`);
 }

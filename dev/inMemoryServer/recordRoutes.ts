@@ -1,7 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
 import { getSeoulDate } from '@/lib/domain/dates';
 import type { Entity, EntityRecord, RecordSet } from '@/lib/domain/records';
-import { isSettlementOverdue } from '@/lib/domain/settlements';
+import { isSettlementOverdue } from '@/lib/domain/settlement/settlements';
 import { formatTimestamp, type WireMutation } from '@/lib/sync/wireFormat';
 
 import { HttpError, type RouteRequest } from './router';

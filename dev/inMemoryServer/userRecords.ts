@@ -2,18 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/lib/api/types';
 import type { Clock } from '@/lib/dependencies';
-import { createMutations } from '@/lib/domain/applyEdits';
-import { applyMutation } from '@/lib/domain/applyMutation';
-import type { Mutation } from '@/lib/domain/mutations';
-import { RecordDraft } from '@/lib/domain/recordDraft';
 import type { Edit, Entity, EntityRecord, RecordSet } from '@/lib/domain/records';
+import { createMutations } from '@/lib/domain/reducer/applyEdits';
+import { applyMutation } from '@/lib/domain/reducer/applyMutation';
+import type { Mutation } from '@/lib/domain/reducer/mutations';
+import { RecordDraft } from '@/lib/domain/reducer/recordDraft';
 import {
   EMPTY_RECORD_STATE,
   ENTITIES,
   getFields,
   getFieldTimestamps,
   type RecordState,
-} from '@/lib/domain/recordState';
+} from '@/lib/domain/reducer/recordState';
 import {
   formatFieldTimestamps,
   formatTimestamp,

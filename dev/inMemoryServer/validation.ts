@@ -1,8 +1,9 @@
 /** Validates requests against server/openapi.yaml, so that the field rules are not written a second time. */
-import Ajv from 'ajv';
-import addFormats from 'ajv-formats';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import Ajv from 'ajv';
+import addFormats from 'ajv-formats';
 import { parse as parseYaml } from 'yaml';
 
 import type { Schemas } from '@/lib/api/types';

@@ -1,8 +1,8 @@
 /** Compares the final records with what the users intended. Each function returns its violations. */
 import isEqual from 'fast-deep-equal';
 
-import { IDENTITY_FIELDS } from '@/lib/domain/mutations';
-import { getFields, type RecordState } from '@/lib/domain/recordState';
+import { IDENTITY_FIELDS } from '@/lib/domain/reducer/mutations';
+import { getFields, type RecordState } from '@/lib/domain/reducer/recordState';
 
 import { mustSupersede, type Intent } from './intentLog';
 

@@ -1,5 +1,5 @@
 import { getDevServerUrl } from '@/dev/testing/realServer';
-import { getFields } from '@/lib/domain/recordState';
+import { getFields } from '@/lib/domain/reducer/recordState';
 
 import { findViolations } from './findViolations';
 import type { RewriteMutation } from './simulation';

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { pullServerState } from '@/dev/testing/realServer';
 import { readRecordState } from '@/lib/db/queries';
-import type { RecordState } from '@/lib/domain/recordState';
+import type { RecordState } from '@/lib/domain/reducer/recordState';
 
 import { checkIntents } from './checkIntents';
 import { checkInvariants } from './checkInvariants';

@@ -6,8 +6,8 @@ import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig 
 import { createDevSession, createRealServerDependencies, syncOnce } from '@/dev/testing/realServer';
 import type { Schemas } from '@/lib/api/types';
 import { readCursor } from '@/lib/db/queries';
-import { EditRejectedError } from '@/lib/domain/applyEdits';
 import { DAY_MS } from '@/lib/domain/dates';
+import { EditRejectedError } from '@/lib/domain/reducer/applyEdits';
 import type { WireMutation } from '@/lib/sync/wireFormat';
 
 import { ActionGenerator } from './actionGenerator';

@@ -1,5 +1,6 @@
-import { AxiosError, type AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
+
+import { AxiosError, type AxiosAdapter } from 'axios';
 
 import { InMemoryServer } from '@/dev/inMemoryServer/server';
 import { openInMemoryDatabase } from '@/dev/standIns/database';

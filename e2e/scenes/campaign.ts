@@ -1,4 +1,4 @@
-import { createPlatformPostEdit } from '@/lib/domain/campaignEdits';
+import { createPlatformPostEdit } from '@/lib/domain/campaign/campaignEdits';
 import { toInstant } from '@/lib/domain/dates';
 import { getAutomaticSettlementId } from '@/lib/domain/recordIds';
 import type { CampaignFields } from '@/lib/domain/records';

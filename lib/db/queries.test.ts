@@ -2,7 +2,7 @@ import { openInMemoryDatabase } from '@/dev/standIns/database';
 import { buildCampaign } from '@/dev/testing/recordBuilders';
 import type { LocalDatabase } from '@/lib/dependencies';
 import type { Campaign } from '@/lib/domain/records';
-import { EMPTY_RECORD_STATE, getFieldTimestamps, type RecordChange } from '@/lib/domain/recordState';
+import { EMPTY_RECORD_STATE, getFieldTimestamps, type RecordChange } from '@/lib/domain/reducer/recordState';
 
 import { clearDatabase, readCursor, readRecordState, writePullResult } from './queries';
 

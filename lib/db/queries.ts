@@ -2,7 +2,11 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { LocalDatabase } from '@/lib/dependencies';
 import type { Entity } from '@/lib/domain/records';
-import { createEmptyRecordState, type RecordChange, type RecordState } from '@/lib/domain/recordState';
+import {
+  createEmptyRecordState,
+  type RecordChange,
+  type RecordState,
+} from '@/lib/domain/reducer/recordState';
 
 import { records, syncCursor, tombstones } from './schema';
 

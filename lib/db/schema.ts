@@ -1,7 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Entity, EntityRecord } from '@/lib/domain/records';
-import type { FieldTimestamps } from '@/lib/domain/recordState';
+import type { FieldTimestamps } from '@/lib/domain/reducer/recordState';
 
 /** Live records as the server last reported them. They are read once at launch, so fields need no columns. */
 export const records = sqliteTable(

@@ -1,8 +1,8 @@
+import { listPlatformDeadlines, type PlatformDeadline } from '@/lib/domain/campaign/platformPosts';
 import { getSeoulDate, type DateString } from '@/lib/domain/dates';
-import { getSettlementDate, type SettlementEntry } from '@/lib/domain/monthlySettlements';
-import { listPlatformDeadlines, type PlatformDeadline } from '@/lib/domain/platformPosts';
 import type { Campaign, Platform, RecordSet } from '@/lib/domain/records';
-import { isSettlementCounted } from '@/lib/domain/settlements';
+import { getSettlementDate, type SettlementEntry } from '@/lib/domain/settlement/monthlySettlements';
+import { isSettlementCounted } from '@/lib/domain/settlement/settlements';
 import { getActivityDate } from '@/lib/domain/status';
 
 import { isDateInRange, type DateRange } from './exportRange';

@@ -1,4 +1,4 @@
-import { listBenefits } from '@/lib/domain/adDisclosure';
+import { listBenefits } from '@/lib/domain/campaign/adDisclosure';
 import type { Campaign, Language, RecordSet } from '@/lib/domain/records';
 
 import type { Translator } from './translator';

@@ -1,8 +1,8 @@
-import { isAwaitingStep } from '@/lib/domain/campaignSteps';
+import { isAwaitingStep } from '@/lib/domain/campaign/campaignSteps';
+import { findVisitConflicts, type Visit } from '@/lib/domain/campaign/visitConflicts';
 import { getSeoulDate, getSeoulTime } from '@/lib/domain/dates';
 import type { Campaign, CampaignStep, RecordSet } from '@/lib/domain/records';
 import { hasVenueVisit } from '@/lib/domain/status';
-import { findVisitConflicts, type Visit } from '@/lib/domain/visitConflicts';
 
 import type { Translate, Translator } from './translator';
 

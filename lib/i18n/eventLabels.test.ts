@@ -1,6 +1,6 @@
 import { buildCampaign, buildRecordSet } from '@/dev/testing/recordBuilders';
+import { listOpenEvents } from '@/lib/domain/agenda/events';
 import { toInstant } from '@/lib/domain/dates';
-import { listOpenEvents } from '@/lib/domain/events';
 import type { Campaign } from '@/lib/domain/records';
 
 import { formatEventDetail, formatVisitWindow } from './eventLabels';

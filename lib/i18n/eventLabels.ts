@@ -1,7 +1,7 @@
-import { EVENT_CATEGORIES, getEventCategory } from '@/lib/domain/calendarMonth';
-import type { CampaignAlert } from '@/lib/domain/campaignAlert';
+import { EVENT_CATEGORIES, getEventCategory } from '@/lib/domain/agenda/calendarMonth';
+import type { CampaignAlert } from '@/lib/domain/agenda/campaignAlert';
+import type { CampaignEvent, ScheduleEvent } from '@/lib/domain/agenda/events';
 import type { DateString } from '@/lib/domain/dates';
-import type { CampaignEvent, ScheduleEvent } from '@/lib/domain/events';
 import type { Campaign } from '@/lib/domain/records';
 import { getEventTone } from '@/lib/theme/eventAppearance';
 import type { Tone } from '@/lib/theme/palette';

@@ -13,7 +13,11 @@ const entries = Object.entries(messages).flatMap(([scope, { ko, en }]) =>
 );
 
 function readProductSource() {
-  const paths = execFileSync('git', ['ls-files', '-co', '--exclude-standard', 'app', 'components', 'hooks', 'lib', 'widgets', 'index.tsx'], { encoding: 'utf8' });
+  const paths = execFileSync(
+    'git',
+    ['ls-files', '-co', '--exclude-standard', 'app', 'components', 'hooks', 'lib', 'widgets', 'index.tsx'],
+    { encoding: 'utf8' },
+  );
   return paths
     .split('\n')
     .filter((path) => /\.tsx?$/.test(path) && !path.includes('.test.'))
@@ -32,13 +36,16 @@ test('every message has text in both languages', () => {
 });
 
 test('both languages use the same parameters', () => {
-  const mismatches = entries.filter(({ korean, english }) => String(listParameters(korean)) !== String(listParameters(english)));
+  const mismatches = entries.filter(
+    ({ korean, english }) => String(listParameters(korean)) !== String(listParameters(english)),
+  );
   expect(mismatches).toEqual([]);
 });
 
 test('every message is used', () => {
   const source = readProductSource();
   const templatePrefixes = Array.from(source.matchAll(/`(\w+\.\w*)\$\{/g), (match) => match[1]!);
-  const isUsed = (key: string) => source.includes(`'${key}'`) || templatePrefixes.some((prefix) => key.startsWith(prefix));
+  const isUsed = (key: string) =>
+    source.includes(`'${key}'`) || templatePrefixes.some((prefix) => key.startsWith(prefix));
   expect(entries.map(({ key }) => key).filter((key) => !isUsed(key))).toEqual([]);
 });

@@ -17,7 +17,10 @@ test('there is no share without payloads', () => {
 
 test('a selection and its address become one text', () => {
   expect(
-    readShareOf({ shareType: 'text', value: '마감 6/27' }, { shareType: 'url', value: 'https://example.com' }),
+    readShareOf(
+      { shareType: 'text', value: '마감 6/27' },
+      { shareType: 'url', value: 'https://example.com' },
+    ),
   ).toEqual({ type: 'text', text: '마감 6/27\nhttps://example.com' });
 });
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Dependencies } from '@/lib/dependencies';
+import { planReminders } from '@/lib/domain/agenda/reminders';
 import type { RecordSet } from '@/lib/domain/records';
-import { planReminders } from '@/lib/domain/reminders';
 import type { Translator } from '@/lib/i18n/translator';
 import { createMutex } from '@/lib/sync/mutex';
 

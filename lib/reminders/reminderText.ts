@@ -1,4 +1,4 @@
-import type { PlannedReminder } from '@/lib/domain/reminders';
+import type { PlannedReminder } from '@/lib/domain/agenda/reminders';
 import { formatEventPlatforms } from '@/lib/i18n/eventLabels';
 import { joinDetails } from '@/lib/i18n/labels';
 import type { Translator } from '@/lib/i18n/translator';

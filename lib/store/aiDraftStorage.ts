@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/lib/dependencies';
 import type { Analysis } from '@/lib/domain/aiImport/analysis';
-import type { CampaignFormValues } from '@/lib/domain/campaignFormSchema';
+import type { CampaignFormValues } from '@/lib/domain/campaign/campaignFormSchema';
 import type { Instant } from '@/lib/domain/dates';
 import type { CampaignSource } from '@/lib/domain/records';
 

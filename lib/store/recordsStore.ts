@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Edit, Entity, RecordSet } from '@/lib/domain/records';
-import { ENTITIES, EMPTY_RECORD_STATE, type RecordState } from '@/lib/domain/recordState';
+import { ENTITIES, EMPTY_RECORD_STATE, type RecordState } from '@/lib/domain/reducer/recordState';
 import type { ReplicaState } from '@/lib/sync/replica';
 
 export interface RecordsState {

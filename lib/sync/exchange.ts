@@ -5,7 +5,7 @@ import type { ApiClient } from '@/lib/api/client';
 import { postSync } from '@/lib/api/sync';
 import type { Schemas } from '@/lib/api/types';
 import type { PullResult } from '@/lib/db/queries';
-import { ENTITIES, type RecordChange } from '@/lib/domain/recordState';
+import { ENTITIES, type RecordChange } from '@/lib/domain/reducer/recordState';
 
 import { listQueuedMutations } from './mutationQueue';
 import type { ReplicaState } from './replica';

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/lib/dependencies';
-import type { Mutation } from '@/lib/domain/mutations';
+import type { Mutation } from '@/lib/domain/reducer/mutations';
 
 const KEY_PREFIX = 'user:queue:';
 /** Zero-padding makes the keys' lexical order their chronological order. */

@@ -6,12 +6,12 @@ import {
   type PullResult,
 } from '@/lib/db/queries';
 import type { Dependencies } from '@/lib/dependencies';
-import { createMutations } from '@/lib/domain/applyEdits';
-import { replayMutations } from '@/lib/domain/applyMutation';
-import { RecordDraft } from '@/lib/domain/recordDraft';
-import { reuseEqualRecords } from '@/lib/domain/recordIdentity';
 import type { Edit } from '@/lib/domain/records';
-import { EMPTY_RECORD_STATE, type RecordState } from '@/lib/domain/recordState';
+import { createMutations } from '@/lib/domain/reducer/applyEdits';
+import { replayMutations } from '@/lib/domain/reducer/applyMutation';
+import { RecordDraft } from '@/lib/domain/reducer/recordDraft';
+import { reuseEqualRecords } from '@/lib/domain/reducer/recordIdentity';
+import { EMPTY_RECORD_STATE, type RecordState } from '@/lib/domain/reducer/recordState';
 
 import { listQueuedMutations, readQueue, writeNextAction, type QueuedAction } from './mutationQueue';
 import { createMutex } from './mutex';

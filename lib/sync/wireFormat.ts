@@ -1,7 +1,7 @@
 /** Converts between the app's types, whose times are epoch milliseconds, and the JSON of `/sync`. */
 import type { Schemas } from '@/lib/api/types';
-import type { Mutation } from '@/lib/domain/mutations';
 import type { Entity, EntityRecord } from '@/lib/domain/records';
+import type { Mutation } from '@/lib/domain/reducer/mutations';
 import {
   ENTITIES,
   ENTITIES_CHILDREN_FIRST,
@@ -10,7 +10,7 @@ import {
   type FieldTimestamps,
   type RecordChange,
   type RecordState,
-} from '@/lib/domain/recordState';
+} from '@/lib/domain/reducer/recordState';
 
 export type WireMutation = Schemas['Mutation'];
 export type WireChange = Schemas['Change'];

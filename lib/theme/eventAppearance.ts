@@ -1,4 +1,4 @@
-import type { EventType } from '@/lib/domain/events';
+import type { EventType } from '@/lib/domain/agenda/events';
 
 import type { Tone } from './palette';
 

@@ -1,5 +1,5 @@
+import { listHolidays } from '@/lib/domain/agenda/holidays';
 import { getMonth, listMonthWeeks, type DateString, type MonthString } from '@/lib/domain/dates';
-import { listHolidays } from '@/lib/domain/holidays';
 import type { Translator } from '@/lib/i18n/translator';
 import { getEventTone } from '@/lib/theme/eventAppearance';
 import type { Tone } from '@/lib/theme/palette';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isEventOverdue, listOpenEvents } from '@/lib/domain/agenda/events';
 import {
   addMonths,
   getFirstDateOfMonth,
@@ -8,7 +9,6 @@ import {
   getSeoulDate,
   type DateString,
 } from '@/lib/domain/dates';
-import { isEventOverdue, listOpenEvents } from '@/lib/domain/events';
 import { LANGUAGES, type Language, type RecordSet } from '@/lib/domain/records';
 
 const language = z.enum(LANGUAGES);

@@ -5,17 +5,22 @@ import { RowsCard } from '@/components/ui/Card';
 import { DateField, TimeField } from '@/components/ui/form/PickerField';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
-import { useOpenLink } from '@/hooks/useOpenLink';
-import { useRecords } from '@/hooks/useRecords';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { createVisit, getRelativeDeadline, planBooking, splitVisit } from '@/lib/domain/campaignEdits';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
+import { useToday } from '@/hooks/data/useToday';
+import { useOpenLink } from '@/hooks/ui/useOpenLink';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import {
+  createVisit,
+  getRelativeDeadline,
+  planBooking,
+  splitVisit,
+} from '@/lib/domain/campaign/campaignEdits';
+import { listPlatformDeadlines } from '@/lib/domain/campaign/platformPosts';
+import { isDeadlineBeforeVisit, isOutsideVisitWindow } from '@/lib/domain/campaign/scheduleWarnings';
 import type { DateString } from '@/lib/domain/dates';
 import { getTelUrl } from '@/lib/domain/parsers/phone';
-import { listPlatformDeadlines } from '@/lib/domain/platformPosts';
 import type { Campaign } from '@/lib/domain/records';
-import { isDeadlineBeforeVisit, isOutsideVisitWindow } from '@/lib/domain/scheduleWarnings';
 import { formatVisitConflicts } from '@/lib/i18n/campaignLabels';
 import { listVisitShortcuts } from '@/lib/i18n/dateShortcuts';
 import { formatVisitWindow } from '@/lib/i18n/eventLabels';

@@ -7,11 +7,11 @@ import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Section } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { WeddingLinkSection } from '@/components/wedding/WeddingLinkSection';
-import { useCampaignMenu } from '@/hooks/useCampaignMenu';
-import { useRecords } from '@/hooks/useRecords';
-import { useStepRequest } from '@/hooks/useStepperSheet';
-import { useSyncState } from '@/hooks/useSyncState';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useCampaignMenu } from '@/hooks/campaign/useCampaignMenu';
+import { useStepRequest } from '@/hooks/campaign/useStepperSheet';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useSyncState } from '@/hooks/data/useSyncState';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
 import { hasReachedStep } from '@/lib/domain/status';
 

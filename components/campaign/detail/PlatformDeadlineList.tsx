@@ -5,22 +5,22 @@ import { RowsCard } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRecords } from '@/hooks/useRecords';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useServices } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { isAwaitingStep } from '@/lib/domain/campaignSteps';
-import { countDaysBetween } from '@/lib/domain/dates';
-import { MAX_DATE } from '@/lib/domain/limits';
-import { formatUrl } from '@/lib/domain/parsers/url';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
+import { useServices } from '@/hooks/data/useServices';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { isAwaitingStep } from '@/lib/domain/campaign/campaignSteps';
 import {
   isPublishedAfterDeadline,
   listPlatformDeadlines,
   type PlatformDeadline,
-} from '@/lib/domain/platformPosts';
+} from '@/lib/domain/campaign/platformPosts';
+import { isLastUntickedPlatform, planPlatformTick } from '@/lib/domain/campaign/stepChange';
+import { countDaysBetween } from '@/lib/domain/dates';
+import { MAX_DATE } from '@/lib/domain/limits';
+import { formatUrl } from '@/lib/domain/parsers/url';
 import type { Campaign, Platform } from '@/lib/domain/records';
-import { isLastUntickedPlatform, planPlatformTick } from '@/lib/domain/stepChange';
 import { formatDeadlineRule, formatMissingDeadline } from '@/lib/i18n/campaignLabels';
 import { formatDDay } from '@/lib/i18n/formatters';
 import { getPlatformLabel } from '@/lib/i18n/labels';

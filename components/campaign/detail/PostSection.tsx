@@ -4,15 +4,15 @@ import { RowsCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/SectionHeading';
-import { useOpenLink } from '@/hooks/useOpenLink';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { formatUrl } from '@/lib/domain/parsers/url';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useOpenLink } from '@/hooks/ui/useOpenLink';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import {
   hasPlatformDeadlines,
   isPublishedAfterDeadline,
   listPlatformDeadlines,
-} from '@/lib/domain/platformPosts';
+} from '@/lib/domain/campaign/platformPosts';
+import { formatUrl } from '@/lib/domain/parsers/url';
 import type { Campaign, Platform } from '@/lib/domain/records';
 
 import { PlatformDeadlineList } from './PlatformDeadlineList';

@@ -7,15 +7,19 @@ import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { ControlledDateField } from '@/components/ui/form/ControlledFields';
 import { Sheet } from '@/components/ui/layout/Sheet';
-import { useGuardedDismiss } from '@/hooks/useDiscardGuard';
-import { useOpenLink } from '@/hooks/useOpenLink';
-import { useRecords } from '@/hooks/useRecords';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useTranslator } from '@/hooks/useTranslator';
-import { createCampaignEdit, createPlatformPostEdit, pickChangedFields } from '@/lib/domain/campaignEdits';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
+import { useGuardedDismiss } from '@/hooks/ui/useDiscardGuard';
+import { useOpenLink } from '@/hooks/ui/useOpenLink';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import {
+  createCampaignEdit,
+  createPlatformPostEdit,
+  pickChangedFields,
+} from '@/lib/domain/campaign/campaignEdits';
+import { findPlatformPost } from '@/lib/domain/campaign/platformPosts';
 import { optionalDateSchema, optionalUrlSchema } from '@/lib/domain/fieldSchemas';
 import { formatUrl } from '@/lib/domain/parsers/url';
-import { findPlatformPost } from '@/lib/domain/platformPosts';
 import type { Campaign, Platform } from '@/lib/domain/records';
 import { formatDeadlineRule } from '@/lib/i18n/campaignLabels';
 import { getPlatformLabel, joinDetails } from '@/lib/i18n/labels';

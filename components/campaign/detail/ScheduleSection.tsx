@@ -8,17 +8,17 @@ import { PickerPopup } from '@/components/ui/form/PickerPopup';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/SectionHeading';
-import { useRecords } from '@/hooks/useRecords';
-import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { createCampaignEdit, planFixedDeadline } from '@/lib/domain/campaignEdits';
-import { isAwaitingStep, isVisitPossible } from '@/lib/domain/campaignSteps';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useSaveEdits } from '@/hooks/data/useSaveEdits';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { isEventOverdue, listCampaignEvents, type CampaignEvent } from '@/lib/domain/agenda/events';
+import { createCampaignEdit, planFixedDeadline } from '@/lib/domain/campaign/campaignEdits';
+import { isAwaitingStep, isVisitPossible } from '@/lib/domain/campaign/campaignSteps';
+import { hasPlatformDeadlines } from '@/lib/domain/campaign/platformPosts';
+import { hasDeadlineBeforeVisit } from '@/lib/domain/campaign/scheduleWarnings';
 import type { DateString } from '@/lib/domain/dates';
-import { isEventOverdue, listCampaignEvents, type CampaignEvent } from '@/lib/domain/events';
-import { hasPlatformDeadlines } from '@/lib/domain/platformPosts';
 import type { Campaign } from '@/lib/domain/records';
-import { hasDeadlineBeforeVisit } from '@/lib/domain/scheduleWarnings';
 import { hasVenueVisit } from '@/lib/domain/status';
 import {
   formatDeadlineRule,

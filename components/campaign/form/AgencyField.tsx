@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ControlledTextField } from '@/components/ui/form/ControlledFields';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { suggestAgencies } from '@/lib/domain/agencySuggestions';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { suggestAgencies } from '@/lib/domain/campaign/agencySuggestions';
 import { MAX_NAME_LENGTH } from '@/lib/domain/limits';
 import { SPACING } from '@/lib/theme/metrics';
 

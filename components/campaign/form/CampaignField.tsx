@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ControlledAmountField, ControlledTextField } from '@/components/ui/form/ControlledFields';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useTranslator } from '@/hooks/useTranslator';
-import type { FieldName } from '@/lib/domain/campaignFormLayout';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import type { FieldName } from '@/lib/domain/campaign/campaignFormLayout';
 import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from '@/lib/domain/limits';
 
 import { UrlField } from '../UrlField';

@@ -6,9 +6,9 @@ import { RowsCard } from '@/components/ui/Card';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { PillSelector } from '@/components/ui/PillSelector';
 import { Section } from '@/components/ui/SectionHeading';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useTranslator } from '@/hooks/useTranslator';
-import type { FieldGroup } from '@/lib/domain/campaignFormLayout';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import type { FieldGroup } from '@/lib/domain/campaign/campaignFormLayout';
 import { CAMPAIGN_KINDS } from '@/lib/domain/records';
 
 import { CampaignField } from './CampaignField';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useTranslator } from '@/hooks/useTranslator';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { DateString } from '@/lib/domain/dates';
 import { SPACING } from '@/lib/theme/metrics';
 

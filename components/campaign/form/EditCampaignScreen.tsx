@@ -2,11 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { useCampaignForm } from '@/hooks/useCampaignForm';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { getOwnDeadlines } from '@/lib/domain/campaignEdits';
-import { hasFormFieldChanged } from '@/lib/domain/campaignFormSchema';
+import { useCampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getOwnDeadlines } from '@/lib/domain/campaign/campaignEdits';
+import { hasFormFieldChanged } from '@/lib/domain/campaign/campaignFormSchema';
 import type { Campaign } from '@/lib/domain/records';
 import { hasReachedStep } from '@/lib/domain/status';
 

@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { useCampaignForm } from '@/hooks/useCampaignForm';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { getDuplicateFields } from '@/lib/domain/campaignEdits';
+import { useCampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getDuplicateFields } from '@/lib/domain/campaign/campaignEdits';
 import { isValidDate } from '@/lib/domain/fieldSchemas';
 
 import { CampaignFormScreen } from './CampaignFormScreen';

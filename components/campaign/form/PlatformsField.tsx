@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useTranslator } from '@/hooks/useTranslator';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { PLATFORMS, type Platform } from '@/lib/domain/records';
 import { SPACING } from '@/lib/theme/metrics';
 

@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 
 import { Badge } from '@/components/ui/Badge';
 import { ControlledDateField } from '@/components/ui/form/ControlledFields';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { DRAFT_DATE_FIELDS } from '@/lib/domain/campaignFormLayout';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { DRAFT_DATE_FIELDS } from '@/lib/domain/campaign/campaignFormLayout';
 import { listOffsetShortcuts, listPaymentShortcuts } from '@/lib/i18n/dateShortcuts';
 
 type WindowFieldName = 'visitWindowStart' | 'visitWindowEnd';

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ControlledTimeField } from '@/components/ui/form/ControlledFields';
-import type { CampaignForm } from '@/hooks/useCampaignForm';
-import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { createVisit } from '@/lib/domain/campaignEdits';
-import { getFormRelativeDeadline } from '@/lib/domain/campaignFormSchema';
-import { isOutsideVisitWindow } from '@/lib/domain/scheduleWarnings';
+import type { CampaignForm } from '@/hooks/campaign/useCampaignForm';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/data/useToday';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { createVisit } from '@/lib/domain/campaign/campaignEdits';
+import { getFormRelativeDeadline } from '@/lib/domain/campaign/campaignFormSchema';
+import { isOutsideVisitWindow } from '@/lib/domain/campaign/scheduleWarnings';
 import { formatVisitConflicts } from '@/lib/i18n/campaignLabels';
 import { listVisitShortcuts } from '@/lib/i18n/dateShortcuts';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { getNextStep, getRestoredStep } from '@/lib/domain/campaignSteps';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getNextStep, getRestoredStep } from '@/lib/domain/campaign/campaignSteps';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
 import { getStepName } from '@/lib/i18n/campaignLabels';
 

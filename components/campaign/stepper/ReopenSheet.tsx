@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/layout/Sheet';
-import { useSaveStep } from '@/hooks/useSaveStep';
-import { useTranslator } from '@/hooks/useTranslator';
-import { sumAmounts, type StepChange } from '@/lib/domain/stepChange';
+import { useSaveStep } from '@/hooks/campaign/useSaveStep';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { sumAmounts, type StepChange } from '@/lib/domain/campaign/stepChange';
 import { getStatusLabel } from '@/lib/i18n/labels';
 
 /** Asks to clear the latest paid date when a campaign goes back from settled. */

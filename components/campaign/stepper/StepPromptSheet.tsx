@@ -7,23 +7,23 @@ import { RowsCard } from '@/components/ui/Card';
 import { ControlledDateField } from '@/components/ui/form/ControlledFields';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
-import { useGuardedDismiss } from '@/hooks/useDiscardGuard';
-import { useRecords } from '@/hooks/useRecords';
-import { useSaveStep } from '@/hooks/useSaveStep';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
-import { getRelativeDeadline } from '@/lib/domain/campaignEdits';
-import { formatUrl } from '@/lib/domain/parsers/url';
-import { hasPlatformDeadlines } from '@/lib/domain/platformPosts';
-import { hasVenueVisit } from '@/lib/domain/status';
+import { useSaveStep } from '@/hooks/campaign/useSaveStep';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/data/useToday';
+import { useGuardedDismiss } from '@/hooks/ui/useDiscardGuard';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getRelativeDeadline } from '@/lib/domain/campaign/campaignEdits';
+import { hasPlatformDeadlines } from '@/lib/domain/campaign/platformPosts';
 import {
   createStepAnswerValues,
   getStepAnswers,
   stepAnswersSchema,
   type StepAnswerOutput,
   type StepAnswerValues,
-} from '@/lib/domain/stepAnswersSchema';
-import { sumAmounts, type StepChange } from '@/lib/domain/stepChange';
+} from '@/lib/domain/campaign/stepAnswersSchema';
+import { sumAmounts, type StepChange } from '@/lib/domain/campaign/stepChange';
+import { formatUrl } from '@/lib/domain/parsers/url';
+import { hasVenueVisit } from '@/lib/domain/status';
 import { getStepName } from '@/lib/i18n/campaignLabels';
 import { listPaymentShortcuts } from '@/lib/i18n/dateShortcuts';
 import { getPlatformLabel, getPlatformListLabel } from '@/lib/i18n/labels';

@@ -11,7 +11,7 @@ import {
 import { buildDelete } from '@/dev/testing/editBuilders';
 import { buildSettlement } from '@/dev/testing/recordBuilders';
 import type { Campaign } from '@/lib/domain/records';
-import { getUnpaidSummary } from '@/lib/domain/settlements';
+import { getUnpaidSummary } from '@/lib/domain/settlement/settlements';
 
 const TODAY = '2027-06-15';
 

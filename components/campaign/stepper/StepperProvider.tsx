@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { useRecords } from '@/hooks/useRecords';
-import { useSaveStep } from '@/hooks/useSaveStep';
-import { useServices } from '@/hooks/useServices';
-import { StepperContext, type StepperActions } from '@/hooks/useStepperSheet';
-import { describeStepChange, needsAnswers, type StepChange } from '@/lib/domain/stepChange';
+import { useSaveStep } from '@/hooks/campaign/useSaveStep';
+import { StepperContext, type StepperActions } from '@/hooks/campaign/useStepperSheet';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useServices } from '@/hooks/data/useServices';
+import { describeStepChange, needsAnswers, type StepChange } from '@/lib/domain/campaign/stepChange';
 
 import { ReopenSheet } from './ReopenSheet';
 import { StepperSheet } from './StepperSheet';

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
-import { useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
-import { hasPlatformDeadlines } from '@/lib/domain/platformPosts';
+import { useRecords } from '@/hooks/data/useRecords';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { hasPlatformDeadlines } from '@/lib/domain/campaign/platformPosts';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
 
 import { NextStepButton } from './NextStepButton';

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { ScrollScreen } from '@/components/ui/layout/ScrollScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { navigateBack } from '@/hooks/navigateBack';
-import { useHasLoaded, useRecords } from '@/hooks/useRecords';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useHasLoaded, useRecords } from '@/hooks/data/useRecords';
+import { navigateBack } from '@/hooks/ui/navigateBack';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 import { SettlementEditor } from './SettlementEditor';
 

@@ -6,11 +6,11 @@ import { ControlledAmountField } from '@/components/ui/form/ControlledFields';
 import { OptionSheet } from '@/components/ui/layout/OptionSheet';
 import { Section } from '@/components/ui/SectionHeading';
 import { ValueRow } from '@/components/ui/ValueRow';
-import type { SettlementFormControl } from '@/hooks/useSettlementForm';
-import { useToday } from '@/hooks/useToday';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useToday } from '@/hooks/data/useToday';
+import type { SettlementFormControl } from '@/hooks/settlement/useSettlementForm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { optionalAmountSchema } from '@/lib/domain/fieldSchemas';
-import { estimateWithholding, listWithholdingTypes } from '@/lib/domain/withholding';
+import { estimateWithholding, listWithholdingTypes } from '@/lib/domain/settlement/withholding';
 
 /** Returns null while the text is empty or not yet a valid amount. */
 function readAmount(text: string): number | null {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { parseAmount } from '@/lib/domain/parsers/amount';
 import { formatNumber } from '@/lib/i18n/formatters';
 

@@ -6,7 +6,7 @@ import { useImperativeHandle, useRef, type ComponentProps, type ReactElement } f
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useTranslator } from '@/hooks/useTranslator';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { MessageKey } from '@/lib/i18n/translator';
 
 import { AmountField } from './AmountField';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { useServices } from '@/hooks/useServices';
-import { useTranslator } from '@/hooks/useTranslator';
+import { useServices } from '@/hooks/data/useServices';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 
 import { Button } from '../Button';
 import { Card } from '../Card';

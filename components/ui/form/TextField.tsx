@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { countCodePoints } from '@/lib/domain/limits';
 import { formatNumber } from '@/lib/i18n/formatters';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';

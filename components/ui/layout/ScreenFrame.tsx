@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { HEADER_HEIGHT, PAGE_PADDING, SPACING } from '@/lib/theme/metrics';
 
 import { FAB_SIZE } from '../Fab';

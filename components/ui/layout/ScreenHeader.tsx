@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { navigateBack } from '@/hooks/navigateBack';
-import { usePalette } from '@/hooks/usePalette';
-import { useTranslator } from '@/hooks/useTranslator';
+import { navigateBack } from '@/hooks/ui/navigateBack';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useTranslator } from '@/hooks/ui/useTranslator';
 import { HEADER_HEIGHT, MIN_TOUCH_SIZE, PAGE_PADDING, SPACING } from '@/lib/theme/metrics';
 
 import { IconButton, type IconButtonProps } from '../IconButton';

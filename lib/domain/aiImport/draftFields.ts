@@ -1,4 +1,4 @@
-import type { NewCampaignFields } from '../campaignEdits';
+import type { NewCampaignFields } from '../campaign/campaignEdits';
 import { getSeoulDate, type DateString } from '../dates';
 import { DEFAULT_FIELDS } from '../defaults';
 import { parseContactPhone } from '../parsers/phone';

@@ -1,5 +1,5 @@
-import { getFormLayout, listFieldsInDisplayOrder } from '../campaignFormLayout';
-import { createCampaignFormValues } from '../campaignFormSchema';
+import { getFormLayout, listFieldsInDisplayOrder } from '../campaign/campaignFormLayout';
+import { createCampaignFormValues } from '../campaign/campaignFormSchema';
 import type { CampaignFields } from '../records';
 import { getDraftLayout } from './draftLayout';
 

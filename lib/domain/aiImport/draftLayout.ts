@@ -1,5 +1,5 @@
-import { DRAFT_DATE_FIELDS, listFilledFields, type FieldName } from '../campaignFormLayout';
-import type { CampaignFormValues } from '../campaignFormSchema';
+import { DRAFT_DATE_FIELDS, listFilledFields, type FieldName } from '../campaign/campaignFormLayout';
+import type { CampaignFormValues } from '../campaign/campaignFormSchema';
 
 /** The title is rendered apart, and the guide text is the source text shown above the fields. */
 const OMITTED_FIELDS: readonly FieldName[] = ['title', 'guideText'];

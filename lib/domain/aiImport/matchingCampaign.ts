@@ -1,4 +1,4 @@
-import { getRelativeDeadline, pickChangedFields } from '../campaignEdits';
+import { getRelativeDeadline, pickChangedFields } from '../campaign/campaignEdits';
 import { getSeoulDate } from '../dates';
 import { countCodePoints, MAX_LONG_TEXT_LENGTH } from '../limits';
 import { normalizeInput } from '../parsers/text';

@@ -8,7 +8,6 @@ import {
 } from '@/dev/testing/recordBuilders';
 import { startSignedInDevice, type TestDevice } from '@/dev/testing/testServices';
 
-import { applyEdits } from '../applyEdits';
 import { getDefaultWeddingCategoryId } from '../recordIds';
 import type { Edit, RecordSet } from '../records';
 import { listChecklistCategories, type ChecklistCategory } from './checklist';
@@ -21,6 +20,7 @@ import {
   planItemMove,
   planItemUpdate,
 } from './edits';
+import { applyEdits } from '../reducer/applyEdits';
 
 const HALL_ID = getDefaultWeddingCategoryId('hall');
 

@@ -1,8 +1,8 @@
 import { buildRecordSet, buildWeddingItem } from '@/dev/testing/recordBuilders';
 
-import { applyEdits } from '../applyEdits';
 import { listChecklistCategories } from './checklist';
 import { listStarterTasks, planStarterItems } from './starterTasks';
+import { applyEdits } from '../reducer/applyEdits';
 
 const TODAY = '2027-06-15';
 const categories = listChecklistCategories(buildRecordSet(), () => false);

@@ -4,7 +4,7 @@ import {
   getSettlementDisplayStatus,
   isSettlementCounted,
   listCampaignSettlements,
-} from '@/lib/domain/settlements';
+} from '@/lib/domain/settlement/settlements';
 import { hasReachedStep } from '@/lib/domain/status';
 import { getPlatformLabel, getStatusLabel } from '@/lib/i18n/labels';
 

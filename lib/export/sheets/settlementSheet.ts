@@ -1,6 +1,6 @@
-import type { SettlementEntry } from '@/lib/domain/monthlySettlements';
-import { getSettlementDisplayStatus } from '@/lib/domain/settlements';
-import { getNetAmount, getTaxWithheld, isNetAmountEstimated } from '@/lib/domain/withholding';
+import type { SettlementEntry } from '@/lib/domain/settlement/monthlySettlements';
+import { getSettlementDisplayStatus } from '@/lib/domain/settlement/settlements';
+import { getNetAmount, getTaxWithheld, isNetAmountEstimated } from '@/lib/domain/settlement/withholding';
 
 import {
   defineDateColumn,

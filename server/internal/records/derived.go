@@ -7,7 +7,7 @@ import (
 )
 
 // Derived changes always apply and raise updatedAt, but set no field timestamp, so a user's edit of the
-// same field always wins over them. lib/domain/derivedChanges.ts computes the same ones.
+// same field always wins over them. lib/domain/reducer/derivedChanges.ts computes the same ones.
 
 const maxAmount = 10_000_000_000
 

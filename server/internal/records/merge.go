@@ -44,7 +44,7 @@ func (o outcome) toResult() api.MutationResult {
 }
 
 // applyMutation merges mutation and its derived changes. The set changes only when the outcome is "applied".
-// lib/domain/applyMutation.ts implements the same rules; both run testdata/rule_cases.json.
+// lib/domain/reducer/applyMutation.ts implements the same rules; both run testdata/rule_cases.json.
 func (s *recordSet) applyMutation(mutation api.Mutation, now timestamp) outcome {
 	key := recordKey{mutation.Entity, mutation.ID}
 	existing := s.records[key]

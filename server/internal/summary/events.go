@@ -35,7 +35,7 @@ type platformPost struct {
 	CompletedDate string
 }
 
-// event is an open visit or deadline. lib/domain/events.ts derives the same events in the app;
+// event is an open visit or deadline. lib/domain/agenda/events.ts derives the same events in the app;
 // testdata/event_cases.json runs against both.
 type event struct {
 	Type string

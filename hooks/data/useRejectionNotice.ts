@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useTranslator } from '@/hooks/ui/useTranslator';
+import { getRejectionMessageKey } from '@/lib/i18n/errorMessages';
+import { joinDetails } from '@/lib/i18n/labels';
+
+import { useSyncState } from './useSyncState';
+
+const MAX_LISTED_REJECTIONS = 5;
+
+/** Tells the user which queued edits the server rejected. */
+export function useRejectionNotice(): void {
+  const { t } = useTranslator();
+  const confirm = useConfirm();
+  const rejections = useSyncState((sync) => sync.rejections);
+  const dismissRejections = useSyncState((sync) => sync.dismissRejections);
+
+  const showNotice = useEffectEvent(async () => {
+    const lines = rejections
+      .slice(0, MAX_LISTED_REJECTIONS)
+      .map(({ title, code }) => joinDetails(title, t(getRejectionMessageKey(code))));
+    if (rejections.length > lines.length)
+      lines.push(t('sync.rejectedMore', { count: rejections.length - lines.length }));
+    dismissRejections();
+    await confirm({
+      title: t('sync.rejectedTitle'),
+      message: lines.join('\n'),
+      confirmLabel: t('common.confirm'),
+      cancelLabel: null,
+    });
+  });
+
+  useEffect(() => {
+    if (rejections.length > 0) void showNotice();
+  }, [rejections]);
+}

@@ -1,0 +1,21 @@
+import { buildCampaign, buildRecordSet } from '@/dev/testing/recordBuilders';
+
+import { getNextStep, getRestoredStep } from './campaignSteps';
+import type { Campaign } from '../records';
+
+test.each([
+  ['applied', 'selected'],
+  ['published', 'settled'],
+  ['settled', null],
+  ['cancelled', null],
+] as const)('the step after %s is %s', (status, expected) => {
+  expect(getNextStep(status)).toBe(expected);
+});
+
+test.each<[Partial<Campaign>, string]>([
+  [{ deadline: '2027-06-20' }, 'applied'],
+  [{ selectedDate: '2027-06-01' }, 'selected'],
+  [{ platforms: ['blog'], postUrl: 'https://example.com/post' }, 'selected'],
+])('a cancelled campaign with %j is restored to %s', (fields, expected) => {
+  expect(getRestoredStep(buildRecordSet(), buildCampaign({ status: 'cancelled', ...fields }))).toBe(expected);
+});

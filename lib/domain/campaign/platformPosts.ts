@@ -1,0 +1,72 @@
+import type { DateString } from '../dates';
+import type { Campaign, Platform, PlatformPost, RecordSet } from '../records';
+
+/** One platform of a campaign, with the campaign's deadline and URL filled in where it has none. */
+export interface PlatformDeadline {
+  platform: Platform;
+  deadline: DateString | null;
+  postUrl: string | null;
+  /** The day on which the platform was ticked off. */
+  completedDate: DateString | null;
+}
+
+type PlatformPostRecords = Pick<RecordSet, 'platformPost'>;
+
+const postIndexCache = new WeakMap<RecordSet['platformPost'], Map<string, PlatformPost[]>>();
+
+/** Indexes by `campaignId`, because deriving one UUIDv5 per lookup is too slow for the selectors. */
+function getPostsByCampaignId(posts: RecordSet['platformPost']): Map<string, PlatformPost[]> {
+  const cachedIndex = postIndexCache.get(posts);
+  if (cachedIndex) return cachedIndex;
+
+  const index = new Map<string, PlatformPost[]>();
+  for (const post of posts.values()) {
+    const campaignPosts = index.get(post.campaignId);
+    if (campaignPosts) campaignPosts.push(post);
+    else index.set(post.campaignId, [post]);
+  }
+  postIndexCache.set(posts, index);
+  return index;
+}
+
+export function findPlatformPost(
+  records: PlatformPostRecords,
+  campaignId: string,
+  platform: Platform,
+): PlatformPost | undefined {
+  return getPostsByCampaignId(records.platformPost)
+    .get(campaignId)
+    ?.find((post) => post.platform === platform);
+}
+
+/** Returns one entry per element of `campaign.platforms`. Posts of removed platforms are ignored. */
+export function listPlatformDeadlines(records: PlatformPostRecords, campaign: Campaign): PlatformDeadline[] {
+  return campaign.platforms.map((platform) => {
+    const post = findPlatformPost(records, campaign.id, platform);
+    return {
+      platform,
+      deadline: post?.deadline ?? campaign.deadline,
+      postUrl: post?.postUrl ?? campaign.postUrl,
+      completedDate: post?.completedDate ?? null,
+    };
+  });
+}
+
+/** Returns true when the deadline is for submitting a draft, so that a tick means "submitted". */
+export function isPublishedAfterDeadline(campaign: Pick<Campaign, 'deadline' | 'publishDate'>): boolean {
+  const { deadline, publishDate } = campaign;
+  return deadline !== null && publishDate !== null && publishDate > deadline;
+}
+
+/**
+ * Returns true when the platforms are listed and ticked off separately. A single platform that
+ * still holds values of its own is listed too, so that no hidden value affects the agenda.
+ */
+export function hasPlatformDeadlines(records: PlatformPostRecords, campaign: Campaign): boolean {
+  const [firstPlatform] = campaign.platforms;
+  if (firstPlatform === undefined) return false;
+  if (campaign.platforms.length > 1 || isPublishedAfterDeadline(campaign)) return true;
+
+  const post = findPlatformPost(records, campaign.id, firstPlatform);
+  return Boolean(post?.deadline ?? post?.postUrl ?? post?.completedDate);
+}

@@ -107,7 +107,7 @@ export interface IncomingShares {
   /** Returns the latest share until `clearShare` is called. */
   readShare(): IncomingShare | null;
   clearShare(): void;
-  /** Calls `listener` when a share may have reached the running app. */
+  /** Calls `listener` at once, and again whenever a share may have reached the running app. */
   subscribe(listener: () => void): Unsubscribe;
 }
 

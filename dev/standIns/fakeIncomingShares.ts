@@ -16,6 +16,7 @@ export function createFakeIncomingShares(launchShare: IncomingShare | null = nul
     },
     subscribe(listener) {
       listeners.add(listener);
+      listener();
       return () => void listeners.delete(listener);
     },
     deliverShare(share) {

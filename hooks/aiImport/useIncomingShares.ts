@@ -36,7 +36,6 @@ export function useIncomingShares({ draft, resetDraft }: AiDraftState): boolean 
 
   useEffect(() => {
     if (!isReady) return;
-    void takeShare();
     return incomingShares.subscribe(() => void takeShare());
   }, [incomingShares, isReady]);
 

@@ -14,7 +14,6 @@ export function useShareNavigation(): void {
     function openImportIfShared(): void {
       if (incomingShares.readShare() !== null) router.navigate('/import', { withAnchor: true });
     }
-    openImportIfShared();
     return incomingShares.subscribe(openImportIfShared);
   }, [incomingShares, isSignedIn]);
 }

@@ -34,9 +34,9 @@ test('the caption of an image is kept', () => {
   ).toEqual({ type: 'text', text: '마감 6/27' });
 });
 
-test('a link to the running app notifies the listener', () => {
+test('the listener is called at once and for a link to the running app', () => {
   const listener = jest.fn();
   incomingShares.subscribe(listener);
   jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: 'duedam://expo-sharing' });
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener).toHaveBeenCalledTimes(2);
 });

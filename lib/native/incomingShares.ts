@@ -19,6 +19,7 @@ export const incomingShares: IncomingShares = {
   // Both platforms deliver a share to the running app as a link.
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', listener);
+    listener();
     return () => subscription.remove();
   },
 };

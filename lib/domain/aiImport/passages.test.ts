@@ -51,7 +51,7 @@ test('an excerpt without passages is the start of the text', () => {
 });
 
 test('an excerpt is cut between words', () => {
-  expect(getExcerptOf('제공 내역: 12인 플래터와 음료 2잔, 68,000원', '68,000원')).toBe(
+  expect(getExcerptOf('이번 캠페인에서 드리는 제공 내역: 12인 플래터와 음료 2잔, 68,000원', '68,000원')).toBe(
     '…플래터와 음료 2잔, [68,000원]',
   );
 });

@@ -94,14 +94,14 @@ func (h *Handler) StartSocialSignIn(
 func (h *Handler) RelaySocialCallback(
 	_ context.Context, request api.RelaySocialCallbackRequestObject,
 ) (api.RelaySocialCallbackResponseObject, error) {
-	return api.RelaySocialCallback303Response(buildAppRedirect(request.Params.Code, request.Params.State, request.Params.Error)), nil
+	return buildAppRedirect(request.Params.Code, request.Params.State, request.Params.Error), nil
 }
 
 // RelaySocialFormCallback passes the provider's form post on to the app.
 func (h *Handler) RelaySocialFormCallback(
 	_ context.Context, request api.RelaySocialFormCallbackRequestObject,
 ) (api.RelaySocialFormCallbackResponseObject, error) {
-	return api.RelaySocialFormCallback303Response(buildAppRedirect(request.Body.Code, request.Body.State, request.Body.Error)), nil
+	return buildAppRedirect(request.Body.Code, request.Body.State, request.Body.Error), nil
 }
 
 // ExchangeSocialCode redeems an authorization code. The token goes only to a caller who knows its nonce,

@@ -57,9 +57,7 @@ func (h *Handler) GetLandingPage(
 		language = string(*request.Params.Language)
 	}
 	var page bytes.Buffer
-	err := landingTemplate.Execute(&page, map[string]any{
-		"Language": language, "Text": wordings[language].landing, "HomeLink": template.URL(HomeLink),
-	})
+	err := landingTemplate.Execute(&page, map[string]any{"Language": language, "Text": wordings[language].landing})
 	if err != nil {
 		return nil, fmt.Errorf("render landing page: %w", err)
 	}

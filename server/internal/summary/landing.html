@@ -85,7 +85,7 @@
       </svg>
       <h1>{{.Text.Heading}}</h1>
       <p>{{.Text.Description}}</p>
-      <a href="{{.HomeLink}}">{{.Text.Button}}</a>
+      <a href="duedam://home">{{.Text.Button}}</a>
       <p><small>{{.Text.Hint}}</small></p>
     </main>
   </body>

@@ -133,7 +133,7 @@ describe('expo prebuild', () => {
 
     it('requests only the permissions that the app uses', () => {
       const matches = readOutput(MANIFEST_PATH).matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"\/>/g);
-      expect([...matches].map((match) => match[1])).toEqual(['INTERNET', 'VIBRATE']);
+      expect([...matches].map((match) => match[1])).toEqual(['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE']);
     });
 
     it.each(['allowBackup="false"', 'dataExtractionRules="@xml/secure_store_data_extraction_rules"'])(

@@ -112,8 +112,10 @@ func TestRepeatedMutationIDReturnsFirstRejection(t *testing.T) {
 	client := testserver.Start(t).SignInNewUser()
 	mutation := newCampaignUpsert(object{"title": ""})
 	mutation.MutationID = "mutation-1"
+	firstResults := client.Sync("", mutation).Results
+	mutation.Fields = object{"title": "valid"}
 
-	assert.Equal(t, client.Sync("", mutation).Results, client.Sync("", mutation).Results)
+	assert.Equal(t, firstResults, client.Sync("", mutation).Results)
 }
 
 func TestMutationIDRepeatedWithinOneRequest(t *testing.T) {

@@ -27,6 +27,12 @@ test.each([
   ['regular expression syntax as text', '[1+1] 세트 (특가)', '[1+1]'],
   ['an emoji', '딸기 🍓 케이크', '🍓케'],
   ['a syllable that lacks its final consonant', '연남', '여'],
+  ['ㅗ before it becomes a compound vowel', '화장품', '호'],
+  ['ㅜ before it becomes a compound vowel', '웨딩', '우'],
+  ['ㅡ before it becomes a compound vowel', '의류', '으'],
+  ['an initial consonant followed by a Cheonjiin dot', '연남', 'ㅇㆍ'],
+  ['an initial consonant followed by two Cheonjiin dots', '연남', 'ㅇ\u11a2'],
+  ['a syllable followed by a Cheonjiin dot', '카페', '캎ㆍ'],
   ['a final consonant that starts the next syllable', '카페', '캎'],
   ['a compound final consonant that starts the next syllable', '날개', '낡'],
 ])('finds %s', (_description, title, query) => {
@@ -36,6 +42,7 @@ test.each([
 test.each([
   ['initial consonants in another order', 'ㅍㅋ'],
   ['another syllable with the same initial consonant', '코피'],
+  ['a vowel that cannot become the title’s', '코'],
   ['a wildcard', '.*'],
 ])('does not find %s', (_description, query) => {
   expect(searchTitles(['카페'], query)).toEqual([]);

@@ -13,6 +13,10 @@ const FINAL_CONSONANTS =
   'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'.split(
     ' ',
   );
+/** By vowel index, how many compound vowels start with that vowel and directly follow it: ㅗ, ㅜ and ㅡ. */
+const COMPOUND_VOWEL_COUNTS: Record<number, number> = { 8: 3, 13: 3, 18: 1 };
+/** The dots with which a Cheonjiin keyboard starts a vowel, after the consonant or syllable before them. */
+const UNFINISHED_VOWEL_PATTERN = /([\u1100-\u1112가-힣])[\u119e\u11a2]+$/;
 /** Keyboards merge these pairs when two initial consonants are typed in a row. */
 const COMPOUND_CONSONANTS: Record<string, string> = {
   ㄳ: 'ㄱㅅ',
@@ -44,15 +48,19 @@ function buildCharacterPattern(character: string): string {
 }
 
 /**
- * Matches what a syllable can still become while it is being composed: 여 may gain a final
- * consonant (연), and the final consonant of 캎 may start the next syllable (카페).
+ * Matches what a syllable can still become while it is being composed: 호 may gain a final consonant (홍)
+ * or a second vowel (화), and the final consonant of 캎 may start the next syllable (카페).
  */
 function buildComposingPattern(character: string): string {
   if (!/[가-힣]/.test(character)) return buildCharacterPattern(character);
   const code = character.charCodeAt(0);
   const finalIndex = (code - FIRST_SYLLABLE_CODE) % SYLLABLES_PER_VOWEL;
   const finalKeys = FINAL_CONSONANTS[finalIndex - 1];
-  if (finalKeys === undefined) return `[${formatCodeRange(code, SYLLABLES_PER_VOWEL)}]`;
+  if (finalKeys === undefined) {
+    const vowelIndex = ((code - FIRST_SYLLABLE_CODE) % SYLLABLES_PER_INITIAL) / SYLLABLES_PER_VOWEL;
+    const vowelCount = 1 + (COMPOUND_VOWEL_COUNTS[vowelIndex] ?? 0);
+    return `[${formatCodeRange(code, vowelCount * SYLLABLES_PER_VOWEL)}]`;
+  }
 
   const remainingFinalIndex = FINAL_CONSONANTS.indexOf(finalKeys.slice(0, -1)) + 1;
   const shortenedSyllable = String.fromCharCode(code - finalIndex + remainingFinalIndex);
@@ -63,7 +71,8 @@ function buildComposingPattern(character: string): string {
 /** NFKC composes decomposed Hangul, folds full-width letters and maps ㅋ to the initial consonant U+110F. */
 function splitQuery(query: string): string[] {
   const expandedQuery = [...query].map((character) => COMPOUND_CONSONANTS[character] ?? character).join('');
-  return [...expandedQuery.normalize('NFKC').replace(/[\s\u200b]/g, '')];
+  const normalizedQuery = expandedQuery.normalize('NFKC').replace(/[\s\u200b]/g, '');
+  return [...normalizedQuery.replace(UNFINISHED_VOWEL_PATTERN, '$1')];
 }
 
 const searchTextCache = new WeakMap<readonly Searchable[], string[]>();

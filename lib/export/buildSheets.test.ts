@@ -134,6 +134,10 @@ describe('Sponsorship progress', () => {
     ['Nothing to collect', { status: 'published' }, [{ amount: 0 }]],
     ['Pending', { status: 'published' }, [{ paidDate: TODAY }, {}]],
     ['Overdue', { status: 'published' }, [{}, { expectedDate: '2027-06-14' }]],
+    ['Not yet published', { status: 'written', fee: 50_000 }, [{ type: 'reimbursement', paidDate: TODAY }]],
+    ['Not yet published', { status: 'written' }, [{ isAutomatic: true }]],
+    ['Nothing to collect', { status: 'written', fee: 50_000 }, [{ isAutomatic: true, amount: 0 }]],
+    ['Paid', { status: 'written', fee: 50_000 }, [{ paidDate: TODAY }]],
     ['Paid', { status: 'settled' }, [{ paidDate: TODAY }]],
   ])('the payment state is "%s"', async (expectedState, campaign, settlements) => {
     const [row] = await exportRows(buildRecords(campaign, ...settlements), 'progress');

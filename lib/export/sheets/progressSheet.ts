@@ -2,6 +2,7 @@ import { countDaysBetween, type DateString } from '@/lib/domain/dates';
 import type { Campaign } from '@/lib/domain/records';
 import {
   getSettlementDisplayStatus,
+  isAutomaticSettlementAhead,
   isSettlementCounted,
   listCampaignSettlements,
 } from '@/lib/domain/settlement/settlements';
@@ -19,7 +20,7 @@ import {
 import type { Sheet } from '../xlsx/sheet';
 
 /** A campaign with several settlements shows the first of these that applies to any of them. */
-const STATUS_PRIORITY = ['overdue', 'pending', 'invoiced', 'paid'] as const;
+const UNPAID_STATUS_PRIORITY = ['overdue', 'pending', 'invoiced'] as const;
 
 function getCompletionDate({ campaign, completedDate }: ProgressRow): DateString | null {
   return completedDate ?? (hasReachedStep(campaign.status, 'published') ? campaign.publishDate : null);
@@ -38,16 +39,20 @@ function countDaysLate(row: ProgressRow, today: DateString): number | null {
   return Math.max(0, countDaysBetween(deadline, completedDate ?? today));
 }
 
+/** "Paid" comes last, because a paid reimbursement must not hide a fee that is still to come. */
 function getPaymentStateLabel(campaign: Campaign, { records, today, t }: SheetContext): string {
-  const statuses = listCampaignSettlements(records, campaign.id)
+  const settlements = listCampaignSettlements(records, campaign.id);
+  const statuses = settlements
     .filter((settlement) => isSettlementCounted(settlement, campaign))
     .map((settlement) => getSettlementDisplayStatus(settlement, campaign, today));
-  const status = STATUS_PRIORITY.find((candidate) => statuses.includes(candidate));
-  if (status) return t(`settlementStatus.${status}`);
+  const unpaidStatus = UNPAID_STATUS_PRIORITY.find((status) => statuses.includes(status));
+  if (unpaidStatus) return t(`settlementStatus.${unpaidStatus}`);
 
   const isFeeAhead =
-    campaign.fee + campaign.manuscriptFee > 0 && !hasReachedStep(campaign.status, 'published');
-  return t(isFeeAhead ? 'excelColumn.beforePublication' : 'settlements.nothingToCollect');
+    isAutomaticSettlementAhead(campaign, settlements) ||
+    settlements.some((settlement) => settlement.amount > 0 && !isSettlementCounted(settlement, campaign));
+  if (isFeeAhead) return t('excelColumn.beforePublication');
+  return t(statuses.length > 0 ? 'settlementStatus.paid' : 'settlements.nothingToCollect');
 }
 
 export function buildProgressSheet(rows: readonly ProgressRow[], context: SheetContext): Sheet {

@@ -6,7 +6,7 @@ import { read } from 'xlsx';
 import { listRowObjects, readWorkbook } from '@/dev/testing/readWorkbook';
 
 import { getColumnName, type CellFormat, type CellValue, type Sheet } from './sheet';
-import { writeWorkbook } from './writeWorkbook';
+import { MAX_COMPRESSED_ROW_COUNT, writeWorkbook } from './writeWorkbook';
 
 function buildSheet(format: CellFormat, values: CellValue[], name = 'Sheet'): Sheet {
   return {
@@ -20,7 +20,7 @@ function buildSheet(format: CellFormat, values: CellValue[], name = 'Sheet'): Sh
 function buildLongSheet(): Sheet {
   return buildSheet(
     'text',
-    Array.from({ length: 5000 }, (_, index) => `연남 브런치 카페 ${index}`),
+    Array.from({ length: MAX_COMPRESSED_ROW_COUNT }, (_, index) => `연남 브런치 카페 ${index}`),
   );
 }
 
@@ -130,7 +130,19 @@ test('column names continue after Z', () => {
   expect([0, 25, 26, 701, 702].map(getColumnName)).toEqual(['A', 'Z', 'AA', 'ZZ', 'AAA']);
 });
 
+test('an ordinary export is compressed', async () => {
+  const bytes = await writeWorkbook([buildSheet('number', Array(1000).fill(50_000))]);
+  const worksheetXml = unzipSync(bytes)['xl/worksheets/sheet1.xml']!;
+  expect(bytes.length).toBeLessThan(worksheetXml.length / 4);
+});
+
 describe('a long export', () => {
+  test('is read back in full', async () => {
+    const sheet = buildLongSheet();
+    const expectedTexts = Array.from({ length: sheet.rowCount }, (_, index) => sheet.getRowValues(index)[0]);
+    expect(listRowObjects(await roundTripSheet(sheet)).map((row) => row.Value)).toEqual(expectedTexts);
+  });
+
   test('reports increasing progress that ends at 1', async () => {
     const fractions: number[] = [];
     await writeWorkbook([buildLongSheet(), buildLongSheet()], {

@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate, type DeflateOptions } from 'fflate';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import { buildPackageParts, getWorksheetPath, SHARED_STRINGS_PATH } from './packageParts';
 import { SharedStrings } from './sharedStrings';
@@ -15,11 +15,11 @@ export interface WriteWorkbookOptions {
 /** The characters of XML that are written between two turns of the event loop. */
 const CHUNK_LENGTH = 60_000;
 /**
- * Without a JIT, compressing the worksheets would take most of the export's time, so only the texts are
- * compressed. Level 0 is still DEFLATE: streaming readers refuse a stored entry whose size follows its data.
+ * Without a JIT, compression takes most of an export's time, about a second for this many rows in all.
+ * A larger workbook is written at level 0, which is still DEFLATE: streaming readers refuse a stored entry
+ * whose size follows its data.
  */
-const WORKSHEET_COMPRESSION_LEVEL = 0;
-const TEXT_COMPRESSION_LEVEL = 1;
+export const MAX_COMPRESSED_ROW_COUNT = 5000;
 /** The share of the progress that the worksheets take. The shared strings take the rest. */
 const WORKSHEET_PROGRESS_SHARE = 0.85;
 
@@ -42,6 +42,8 @@ export async function writeWorkbook(
   sheets: readonly Sheet[],
   { onProgress, signal }: WriteWorkbookOptions = {},
 ): Promise<Uint8Array<ArrayBuffer>> {
+  const totalRowCount = sheets.reduce((count, sheet) => count + sheet.rowCount + 1, 0);
+  const level = totalRowCount <= MAX_COMPRESSED_ROW_COUNT ? 1 : 0;
   const outputChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -50,7 +52,6 @@ export async function writeWorkbook(
 
   async function writePart(
     path: string,
-    level: DeflateOptions['level'],
     fragments: Iterable<string>,
     getProgress: (fragmentIndex: number) => number,
   ): Promise<void> {
@@ -73,16 +74,14 @@ export async function writeWorkbook(
   }
 
   for (const [path, xml] of Object.entries(buildPackageParts(sheets))) {
-    await writePart(path, TEXT_COMPRESSION_LEVEL, [xml], () => 0);
+    await writePart(path, [xml], () => 0);
   }
 
   const sharedStrings = new SharedStrings();
-  const totalRowCount = sheets.reduce((count, sheet) => count + sheet.rowCount + 1, 0);
   let writtenRowCount = 0;
   for (const [sheetIndex, sheet] of sheets.entries()) {
     await writePart(
       getWorksheetPath(sheetIndex),
-      WORKSHEET_COMPRESSION_LEVEL,
       generateWorksheetXml(sheet, sharedStrings),
       (rowIndex) => WORKSHEET_PROGRESS_SHARE * ((writtenRowCount + rowIndex) / totalRowCount),
     );
@@ -91,7 +90,6 @@ export async function writeWorkbook(
 
   await writePart(
     SHARED_STRINGS_PATH,
-    TEXT_COMPRESSION_LEVEL,
     sharedStrings.generateXml(),
     (textIndex) =>
       WORKSHEET_PROGRESS_SHARE +

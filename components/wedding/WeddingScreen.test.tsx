@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { chooseMenuAction } from '@/dev/testing/actionMenu';
-import { buildUpsert } from '@/dev/testing/editBuilders';
+import { buildDelete, buildUpsert } from '@/dev/testing/editBuilders';
 import { buildWeddingCategory, buildWeddingItem } from '@/dev/testing/recordBuilders';
 import { renderApp } from '@/dev/testing/renderApp';
 import type { TestDevice } from '@/dev/testing/testServices';
 import { buildHallItem, buildWeddingRecordSet } from '@/dev/testing/weddingRecords';
+import { DEFAULT_WEDDING_CATEGORY_KEYS, getDefaultWeddingCategoryId } from '@/lib/domain/recordIds';
 import type { SettingsFields, WeddingItem } from '@/lib/domain/records';
 import { getSettings } from '@/lib/domain/settings';
 
@@ -35,6 +36,14 @@ test('a first run lists the default categories and stores nothing', async () => 
     expect(screen.getByText(name)).toBeOnTheScreen();
   }
   expect(device.getRecords().weddingCategory.size).toBe(0);
+});
+
+test('without any category, only adding a category is offered', async () => {
+  const device = await renderApp('/wedding');
+  const ids = DEFAULT_WEDDING_CATEGORY_KEYS.map(getDefaultWeddingCategoryId);
+  await act(() => device.saveEdits(ids.map((id) => buildDelete('weddingCategory', id))));
+  expect(screen.getByText('카테고리 추가')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('항목 추가')).toBeNull();
 });
 
 test('ticking an item updates the overall and the category’s progress', async () => {

@@ -104,7 +104,11 @@ export function WeddingScreen(): ReactElement {
       <ListScreen
         title={t('wedding.title')}
         rightAction={{ icon: 'dots-vertical', label: t('common.more'), onPress: openMenu }}
-        fab={<Fab label={t('wedding.addItem')} onPress={() => router.push('/wedding/item/new')} />}
+        fab={
+          categories.length > 0 && (
+            <Fab label={t('wedding.addItem')} onPress={() => router.push('/wedding/item/new')} />
+          )
+        }
         onRefresh={syncNow}
         list={{
           data: categories,

@@ -11,9 +11,10 @@ import { useTranslator } from '@/hooks/ui/useTranslator';
 /** Replaces an editor whose record was deleted or has not arrived yet. */
 export function MissingRecordScreen({ title, message }: { title: string; message: string }): ReactElement {
   const { t } = useTranslator();
+  const hasLoaded = useHasLoaded();
   return (
     <ScrollScreen title={title}>
-      {useHasLoaded() ? (
+      {hasLoaded ? (
         <StateMessage
           tiles={[{ icon: 'trash-can-outline', tone: 'neutral' }]}
           title={message}

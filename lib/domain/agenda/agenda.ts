@@ -3,7 +3,7 @@ import { isEventOverdue, listCampaignEvents, listOpenEvents, type ScheduleEvent 
 import type { Campaign, RecordSet } from '../records';
 
 /** Today and the next seven days. */
-export const AGENDA_DAY_COUNT = 8;
+const AGENDA_DAY_COUNT = 8;
 
 export interface AgendaDay {
   date: DateString;

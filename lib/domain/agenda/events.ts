@@ -5,14 +5,7 @@ import { isSettlementCounted, isSettlementPaid } from '../settlement/settlements
 import { hasReachedStep } from '../status';
 
 /** In the order in which the events of one day are listed. */
-export const EVENT_TYPES = [
-  'visit',
-  'visitWindowEnd',
-  'deadline',
-  'publication',
-  'payment',
-  'weddingTask',
-] as const;
+const EVENT_TYPES = ['visit', 'visitWindowEnd', 'deadline', 'publication', 'payment', 'weddingTask'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 interface EventFields {

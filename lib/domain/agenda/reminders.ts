@@ -5,7 +5,7 @@ import { REMINDER_LEAD_HOURS, type RecordSet, type ReminderLeadHours } from '../
 import { getSettings } from '../settings';
 
 /** iOS keeps 64 pending notifications per app. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 
 /** Lead times count back from these times of day, so that no reminder for an untimed event fires at night. */
 const DEADLINE_TIME = '18:00';

@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
-import { getInitialDeadline, type DeadlinesByPlatform } from '@/lib/domain/campaign/campaignEdits';
+import {
+  getDeliveryDate,
+  getInitialDeadline,
+  type DeadlinesByPlatform,
+} from '@/lib/domain/campaign/campaignEdits';
 import {
   DRAFT_DATE_FIELDS,
   getFormLayout,
@@ -18,6 +22,7 @@ import {
   type CampaignFormOutput,
   type CampaignFormValues,
 } from '@/lib/domain/campaign/campaignFormSchema';
+import type { DateString } from '@/lib/domain/dates';
 import type { CampaignKind } from '@/lib/domain/records';
 
 import { useSaveCampaign, type SaveTarget } from './useSaveCampaign';
@@ -38,6 +43,8 @@ export interface CampaignForm {
   methods: CampaignFormMethods;
   layout: FormLayout;
   campaignId: string | undefined;
+  /** The day from which a relative deadline counts while the campaign has no visit. */
+  deliveryDate: DateString | null;
   isDraft: boolean;
   isSubmitting: boolean;
   isSaved: boolean;
@@ -78,11 +85,12 @@ export function useCampaignForm(options: CampaignFormOptions): CampaignForm {
   const { isDirty, isSubmitting } = methods.formState;
   const allowLeaving = useDiscardGuard(isDirty && !isDraft);
 
-  const [kind, platforms, visitDate] = useWatch({
+  const [kind, platforms, platformDeadlines, visitDate] = useWatch({
     control: methods.control,
-    name: ['kind', 'platforms', 'visitDate'],
+    name: ['kind', 'platforms', 'platformDeadlines', 'visitDate'],
   });
-  const layout = getFormLayout({ kind, platforms, visitDate }, pinnedFields);
+  const layout = getFormLayout({ kind, platforms, platformDeadlines, visitDate }, pinnedFields);
+  const deliveryDate = getDeliveryDate(options.initialFields);
 
   function setKind(newKind: CampaignKind): void {
     setPinnedFields(listPinnedFields(methods.getValues(), isDraft));
@@ -107,5 +115,16 @@ export function useCampaignForm(options: CampaignFormOptions): CampaignForm {
     },
   );
 
-  return { methods, layout, campaignId, isDraft, isSubmitting, isSaved, setKind, pinField, submit };
+  return {
+    methods,
+    layout,
+    campaignId,
+    deliveryDate,
+    isDraft,
+    isSubmitting,
+    isSaved,
+    setKind,
+    pinField,
+    submit,
+  };
 }

@@ -42,7 +42,7 @@ export function describeNoticeChanges(
   changes: NoticeChanges,
 ): ChangeDescription[] {
   const updated = { ...campaign, ...changes };
-  return UPDATABLE_FIELDS.filter((field) => field in changes).map((field) => ({
+  return UPDATABLE_FIELDS.filter((field) => field in changes && changes[field] !== null).map((field) => ({
     field,
     label: getLabel(translator, updated, field),
     previous: formatValue(translator, campaign, field),

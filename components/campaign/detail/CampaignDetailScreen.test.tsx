@@ -55,6 +55,12 @@ test('a deadline chosen on its row replaces the relative rule', async () => {
   expect(device.getCampaign()).toMatchObject({ deadline: '2027-06-30', deadlineOffsetDays: null });
 });
 
+test('one row extends the deadline that the platforms share', async () => {
+  await renderDetail({ platforms: ['blog', 'instagram'], deadline: '2027-06-20' });
+  await pickValue('캠페인 마감', '2027-06-25');
+  expect(screen.getAllByText('D-10')).toHaveLength(2);
+});
+
 describe('platform ticks', () => {
   const fields: Partial<Campaign> = { platforms: ['blog', 'instagram'], deadline: '2027-06-20' };
 

@@ -15,7 +15,7 @@ import { useTranslator } from '@/hooks/ui/useTranslator';
 import { isEventOverdue, listCampaignEvents, type CampaignEvent } from '@/lib/domain/agenda/events';
 import { createCampaignEdit, planFixedDeadline } from '@/lib/domain/campaign/campaignEdits';
 import { isAwaitingStep, isVisitPossible } from '@/lib/domain/campaign/campaignSteps';
-import { hasPlatformDeadlines } from '@/lib/domain/campaign/platformPosts';
+import { hasPlatformDeadlines, hasSharedDeadline } from '@/lib/domain/campaign/platformPosts';
 import { hasDeadlineBeforeVisit } from '@/lib/domain/campaign/scheduleWarnings';
 import type { DateString } from '@/lib/domain/dates';
 import type { Campaign } from '@/lib/domain/records';
@@ -110,12 +110,16 @@ export function ScheduleSection({ campaign }: { campaign: Campaign }): ReactElem
   const [editedField, setEditedField] = useState<DateFieldName | 'visit' | null>(null);
   const { deadline, publishDate, selectedDate } = campaign;
 
-  const deadlineRule = formatDeadlineRule(t, campaign);
+  const deadlineDetail =
+    joinDetails(deadline && formatDate(deadline), formatDeadlineRule(t, campaign)) ||
+    formatMissingDeadline(t, campaign);
   const hasVisitRow = isVisitPossible(campaign);
   const hasDeadlineRow = !hasPlatformDeadlines(records, campaign);
+  const hasSharedDeadlineRow =
+    isAwaitingStep(campaign.status, 'published') && hasSharedDeadline(records, campaign);
   const conflicts =
     isAwaitingStep(campaign.status, 'visited') && formatVisitConflicts(translator, records, campaign);
-  if (!hasVisitRow && !hasDeadlineRow && !publishDate && !selectedDate) return null;
+  if (!hasVisitRow && !hasDeadlineRow && !hasSharedDeadlineRow && !publishDate && !selectedDate) return null;
 
   function saveDate(field: DateFieldName, date: DateString): void {
     if (date === campaign[field]) return;
@@ -140,10 +144,17 @@ export function ScheduleSection({ campaign }: { campaign: Campaign }): ReactElem
                 ? t('campaignField.platformDeadline', { platform: platforms })
                 : t('eventType.deadline')
             }
-            detail={
-              joinDetails(deadline && formatDate(deadline), deadlineRule) ||
-              formatMissingDeadline(t, campaign)
-            }
+            detail={deadlineDetail}
+            onPress={() => setEditedField('deadline')}
+          />
+        )}
+        {hasSharedDeadlineRow && (
+          <ListRow
+            icon={EVENT_ICONS.deadline}
+            tone="deadline"
+            title={t('campaignDetail.campaignDeadline')}
+            detail={deadlineDetail}
+            hasChevron
             onPress={() => setEditedField('deadline')}
           />
         )}

@@ -10,6 +10,7 @@ import {
 } from '@/dev/testing/campaignScreens';
 import { buildDelete, buildUpsert } from '@/dev/testing/editBuilders';
 import { buildSettlement } from '@/dev/testing/recordBuilders';
+import { toInstant } from '@/lib/domain/dates';
 import { getAutomaticSettlementId, getPlatformPostId } from '@/lib/domain/recordIds';
 import type { Campaign } from '@/lib/domain/records';
 
@@ -47,6 +48,38 @@ test('a platform can be given its own deadline', async () => {
   expect([...device.getRecords().platformPost.values()]).toMatchObject([
     { id: getPlatformPostId(CAMPAIGN_ID, 'instagram'), deadline: '2027-06-20' },
   ]);
+});
+
+test('the own deadline of the only remaining platform stays visible', async () => {
+  await renderEditForm({ platforms: ['blog', 'instagram'], deadline: '2027-06-27' });
+  await pickValue('인스타그램 마감', '2027-06-20');
+  await pressControl('블로그', 'checkbox');
+  expect(screen.getByText('6월 20일 (일)')).toBeOnTheScreen();
+});
+
+describe('a relative deadline', () => {
+  const fields = { deadline: '2027-06-20', deadlineOffsetDays: 7 };
+
+  test('moves when the days after a delivery are extended', async () => {
+    const device = await renderEditForm({ ...fields, kind: 'product', status: 'visited' });
+    await typeText('수령 후 마감까지', '10');
+    await pressControl('저장');
+    expect(device.getCampaign()).toMatchObject({ deadline: '2027-06-23', deadlineOffsetDays: 10 });
+  });
+
+  test('is cleared with its visit', async () => {
+    const device = await renderEditForm({ ...fields, kind: 'visit', visitAt: toInstant('2027-06-13') });
+    await pressControl('방문일 지우기');
+    await pressControl('저장');
+    expect(device.getCampaign()).toMatchObject({ visitAt: null, deadline: null, deadlineOffsetDays: 7 });
+  });
+});
+
+test('a fixed deadline stays when the visit is cleared', async () => {
+  const device = await renderEditForm({ deadline: '2027-06-20', visitAt: toInstant('2027-06-13') });
+  await pressControl('방문일 지우기');
+  await pressControl('저장');
+  expect(device.getCampaign()).toMatchObject({ visitAt: null, deadline: '2027-06-20' });
 });
 
 test.each([

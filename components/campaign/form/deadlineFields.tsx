@@ -40,7 +40,7 @@ export function DeadlineField({ form }: { form: CampaignForm }): ReactElement {
 
   /** A date chosen by hand replaces the rule, which would otherwise overwrite it later. */
   function clearContradictedOffset(newDeadline: DateString | null): void {
-    if (newDeadline !== getFormRelativeDeadline(getValues())) {
+    if (newDeadline !== getFormRelativeDeadline(getValues(), form.deliveryDate)) {
       setValue('deadlineOffsetDays', '', { shouldDirty: true, shouldValidate: true });
     }
   }
@@ -66,9 +66,8 @@ export function DeadlineOffsetField({ form }: { form: CampaignForm }): ReactElem
 
   /** Erasing "10" passes through "1", so an empty field restores the deadline from before the typing. */
   function previewDeadline(): void {
-    setValue('deadline', getFormRelativeDeadline(getValues()) ?? deadlineAtFocus.current, {
-      shouldDirty: true,
-    });
+    const deadline = getFormRelativeDeadline(getValues(), form.deliveryDate) ?? deadlineAtFocus.current;
+    setValue('deadline', deadline, { shouldDirty: true });
   }
 
   return (

@@ -24,9 +24,13 @@ export function VisitDateField({ form }: { form: CampaignForm }): ReactElement {
   const isOutsideWindow = isOutsideVisitWindow({ visitWindowStart, visitWindowEnd }, visitDate);
   const hasWindow = visitWindowStart !== null || visitWindowEnd !== null;
 
-  function fillRelativeDeadline(): void {
-    const deadline = getFormRelativeDeadline(form.methods.getValues());
-    if (deadline !== null) form.methods.setValue('deadline', deadline, { shouldDirty: true });
+  /** Clearing the visit also clears the deadline that followed from it. `visitDate` is the previous value. */
+  function updateRelativeDeadline(): void {
+    const values = form.methods.getValues();
+    const deadline = getFormRelativeDeadline(values, form.deliveryDate);
+    const wasRelative =
+      values.deadline === getFormRelativeDeadline({ ...values, visitDate }, form.deliveryDate);
+    if (deadline !== null || wasRelative) form.methods.setValue('deadline', deadline, { shouldDirty: true });
   }
 
   return (
@@ -37,7 +41,7 @@ export function VisitDateField({ form }: { form: CampaignForm }): ReactElement {
       placeholder={hasWindow ? t('agenda.needsBooking') : undefined}
       shortcuts={listVisitShortcuts(t, today)}
       warning={isOutsideWindow ? t('campaignDetail.outsideWindow') : undefined}
-      onChange={fillRelativeDeadline}
+      onChange={updateRelativeDeadline}
     />
   );
 }

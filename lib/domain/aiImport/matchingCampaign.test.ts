@@ -64,6 +64,18 @@ describe('getNoticeChanges', () => {
     });
   });
 
+  test('counts a new offset from the delivery', () => {
+    const campaign = buildCampaign({ status: 'visited', deadline: '2027-06-20', deadlineOffsetDays: 7 });
+    expect(getNoticeChanges(campaign, { deadlineOffsetDays: 10 }).deadline).toBe('2027-06-23');
+  });
+
+  test('replaces a relative deadline with the stated date', () => {
+    expect(getNoticeChanges(buildCampaign({ deadlineOffsetDays: 7 }), { deadline: '2027-06-30' })).toEqual({
+      deadline: '2027-06-30',
+      deadlineOffsetDays: null,
+    });
+  });
+
   test('keeps the booked time when the notice names only the day', () => {
     const notice = { visitAt: toInstant('2027-06-20'), visitAllDay: true };
     expect(getNoticeChanges(buildCampaign({ visitAt }), notice)).toEqual({});

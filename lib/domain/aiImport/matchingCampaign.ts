@@ -1,4 +1,4 @@
-import { getRelativeDeadline, pickChangedFields } from '../campaign/campaignEdits';
+import { getDeliveryDate, getRelativeDeadline, pickChangedFields } from '../campaign/campaignEdits';
 import { getSeoulDate } from '../dates';
 import { countCodePoints, MAX_LONG_TEXT_LENGTH } from '../limits';
 import { normalizeInput } from '../parsers/text';
@@ -69,8 +69,13 @@ export function getNoticeChanges(campaign: Campaign, notice: Partial<CampaignFie
   const offsetDays = stated.deadlineOffsetDays ?? campaign.deadlineOffsetDays;
   const visitAt = visit.visitAt ?? campaign.visitAt;
   const hasNewOffset = offsetDays !== campaign.deadlineOffsetDays;
-  if (visitAt && (visit.visitAt || hasNewOffset)) {
-    stated.deadline ??= getRelativeDeadline(getSeoulDate(visitAt), offsetDays) ?? undefined;
+  const startDate = visitAt ? getSeoulDate(visitAt) : getDeliveryDate(campaign);
+  const relativeDeadline = getRelativeDeadline(startDate, offsetDays);
+  if (stated.deadline && stated.deadline !== relativeDeadline) {
+    // The earlier rule would overwrite the stated deadline at the next booking or delivery.
+    stated.deadlineOffsetDays ??= null;
+  } else if (relativeDeadline && (visit.visitAt || hasNewOffset)) {
+    stated.deadline = relativeDeadline;
   }
   return { ...pickChangedFields<NoticeChanges>(campaign, stated), ...visit };
 }

@@ -17,6 +17,7 @@ import {
 } from '../records';
 import type { Visit } from './visitConflicts';
 import { isSettlementPaid, listCampaignSettlements } from '../settlement/settlements';
+import { hasReachedStep } from '../status';
 
 export type PlatformPostValues = Omit<PlatformPostFields, 'campaignId' | 'platform'>;
 
@@ -75,6 +76,13 @@ export function getRelativeDeadline(
   if (startDate === null || offsetDays === null) return null;
   const deadline = addDays(startDate, offsetDays);
   return deadline > MAX_DATE ? MAX_DATE : deadline;
+}
+
+/** The delivery date is not stored, so it is computed from the relative deadline of a received campaign. */
+export function getDeliveryDate(fields: Partial<CampaignFields>): DateString | null {
+  const { status = 'applied', visitAt, deadline, deadlineOffsetDays = null } = fields;
+  if (!hasReachedStep(status, 'visited') || visitAt || !deadline || deadlineOffsetDays === null) return null;
+  return addDays(deadline, -deadlineOffsetDays);
 }
 
 /** Returns the stated deadline, else the one that follows from the visit and `deadlineOffsetDays`. */

@@ -64,11 +64,17 @@ export function listFilledFields(values: CampaignFormValues): FieldName[] {
   return ALL_FIELDS.filter((name) => typeof values[name] === 'string' && values[name] !== '');
 }
 
-type LayoutValues = Pick<CampaignFormValues, 'kind' | 'platforms' | 'visitDate'>;
+type LayoutValues = Pick<CampaignFormValues, 'kind' | 'platforms' | 'platformDeadlines' | 'visitDate'>;
 
-function isFieldApplicable(name: FieldName, { platforms, visitDate }: LayoutValues): boolean {
+function isFieldApplicable(
+  name: FieldName,
+  { platforms, platformDeadlines, visitDate }: LayoutValues,
+): boolean {
   if (name === 'otherPlatformName') return platforms.includes('other');
-  if (name === 'platformDeadlines') return platforms.length > 1;
+  if (name === 'platformDeadlines') {
+    // A single platform's own deadline overrides the campaign's, so it must not be hidden.
+    return platforms.length > 1 || platforms.some((platform) => platformDeadlines[platform] !== null);
+  }
   return name !== 'visitTime' || visitDate !== null;
 }
 

@@ -133,10 +133,13 @@ export function getCampaignFormChanges(
   };
 }
 
-/** Returns the deadline that the form's visit and number of days give, or null without both. */
-export function getFormRelativeDeadline(values: CampaignFormValues): DateString | null {
+/** Returns the day `deadlineOffsetDays` after the form's visit, else after `deliveryDate`, or null. */
+export function getFormRelativeDeadline(
+  values: CampaignFormValues,
+  deliveryDate: DateString | null,
+): DateString | null {
   const offsetDays = optionalDayCountSchema.safeParse(values.deadlineOffsetDays).data ?? null;
-  return getRelativeDeadline(values.visitDate, offsetDays);
+  return getRelativeDeadline(values.visitDate ?? deliveryDate, offsetDays);
 }
 
 export function hasFormFieldChanged(original: CampaignFields, current: CampaignFields): boolean {

@@ -52,6 +52,14 @@ export function listPlatformDeadlines(records: PlatformPostRecords, campaign: Ca
   });
 }
 
+/** Returns true when two or more platforms have no deadline of their own. */
+export function hasSharedDeadline(records: PlatformPostRecords, campaign: Campaign): boolean {
+  const sharingPlatforms = campaign.platforms.filter(
+    (platform) => !findPlatformPost(records, campaign.id, platform)?.deadline,
+  );
+  return sharingPlatforms.length > 1;
+}
+
 /** Returns true when the deadline is for submitting a draft, so that a tick means "submitted". */
 export function isPublishedAfterDeadline(campaign: Pick<Campaign, 'deadline' | 'publishDate'>): boolean {
   const { deadline, publishDate } = campaign;

@@ -64,6 +64,9 @@ export function WithholdingSection({ control }: { control: SettlementFormControl
           label={t('settlements.actualNet')}
           placeholder={t('settlementEditor.netAmountPlaceholder')}
           {...(netAmountText === '' && { trailing: null })}
+          warning={
+            netAmount !== null && paidDate === null ? t('settlementEditor.netAmountUnpaid') : undefined
+          }
           hint={getNetAmountHint()}
         />
       </RowsCard>

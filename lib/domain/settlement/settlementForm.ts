@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { pickChangedFields } from '../campaign/campaignEdits';
 import { DEFAULT_FIELDS } from '../defaults';
 import { optionalAmountSchema, optionalDateSchema, requiredAmountSchema } from '../fieldSchemas';
 import { MAX_AMOUNT } from '../limits';
@@ -70,9 +71,7 @@ export function planSettlementUpdate(
   initialFields: EditableSettlementFields,
   fields: EditableSettlementFields,
 ): Edit[] {
-  const changedFields = Object.entries(fields).filter(
-    ([name, value]) => value !== initialFields[name as keyof EditableSettlementFields],
-  );
-  if (changedFields.length === 0) return [];
-  return [{ entity: 'settlement', id, operation: 'upsert', fields: Object.fromEntries(changedFields) }];
+  const changedFields = pickChangedFields(initialFields, fields);
+  if (Object.keys(changedFields).length === 0) return [];
+  return [{ entity: 'settlement', id, operation: 'upsert', fields: changedFields }];
 }

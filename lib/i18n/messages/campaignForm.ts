@@ -22,7 +22,7 @@ export const campaignField = defineMessages({
     fee: '협찬비',
     manuscriptFee: '원고료',
     goodsValue: '제공 가치',
-    expenseAmount: '내 지출',
+    expenseAmount: '내가 쓴 돈',
     expectedPaymentDate: '입금 예정일',
     contactPhone: '연락처',
     guideUrl: '가이드 링크',

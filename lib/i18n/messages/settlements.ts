@@ -116,6 +116,7 @@ export const settlementEditor = defineMessages({
     estimateHint:
       '소득세 %{incomeTax}, 지방소득세 %{localTax}으로 예상했어요. 실제 입금액을 적으면 그 차이를 세금으로 기록해요.',
     actualTaxHint: '세금 %{amount}으로 기록해요.',
+    netAmountUnpaid: '돈을 받았다면 위에서 ‘입금 완료’도 골라 주세요',
     netAmountTooLarge: '세전 금액보다 클 수 없어요',
     saved: '정산을 저장했어요',
     deleteTitle: '이 정산을 삭제할까요?',
@@ -147,6 +148,7 @@ export const settlementEditor = defineMessages({
     estimateHint:
       'Estimated with %{incomeTax} income tax and %{localTax} local tax. Enter the actual amount and the difference is recorded as tax.',
     actualTaxHint: '%{amount} is recorded as tax withheld.',
+    netAmountUnpaid: 'If the money has arrived, also choose Paid above',
     netAmountTooLarge: 'This can’t be more than the gross amount',
     saved: 'Settlement saved',
     deleteTitle: 'Delete this settlement?',

@@ -29,7 +29,7 @@ export function useSaveStep(): SaveStep {
       const status = getStatusLabel(t, result, result.status);
       const message =
         result.deadline !== null && result.deadline !== campaign.deadline
-          ? t('stepper.movedWithDeadline', { status, date: formatDate(result.deadline) })
+          ? t('stepper.movedWithDeadline', { status, date: formatDate(result.deadline, 'short') })
           : t('stepper.moved', { status });
       return saveEdits(edits, { message, canUndo: true });
     },

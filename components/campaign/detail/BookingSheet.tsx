@@ -54,7 +54,7 @@ export function BookingSheet({
 
   async function saveBooking(visitDate: DateString): Promise<void> {
     const message = relativeDeadline
-      ? t('campaignDetail.bookedWithDeadline', { date: formatDate(relativeDeadline) })
+      ? t('campaignDetail.bookedWithDeadline', { date: formatDate(relativeDeadline, 'short') })
       : t('campaignDetail.booked');
     if (await saveEdits(planBooking(campaign, visitDate, time), { message, canUndo: true })) onDismiss();
   }

@@ -13,6 +13,7 @@ import { useRecords } from '@/hooks/data/useRecords';
 import { useSyncState } from '@/hooks/data/useSyncState';
 import { useTranslator } from '@/hooks/ui/useTranslator';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
+import { isCampaignFinished } from '@/lib/domain/settlement/settlements';
 import { hasReachedStep } from '@/lib/domain/status';
 
 import { MissingCampaignScreen } from '../MissingCampaignScreen';
@@ -32,6 +33,7 @@ function CampaignDetail({ campaign, onDeleteChange }: CampaignDetailProps): Reac
   const openMenu = useCampaignMenu(campaign, onDeleteChange);
   const requestStep = useStepRequest();
   const syncNow = useSyncState((state) => state.syncNow);
+  const isFinished = useRecords((records) => isCampaignFinished(records, campaign));
   const selectStep = (step: CampaignStep): void => requestStep(campaign.id, step);
   // After publication the payment matters more than the guide.
   const isPublished = hasReachedStep(campaign.status, 'published');
@@ -40,7 +42,7 @@ function CampaignDetail({ campaign, onDeleteChange }: CampaignDetailProps): Reac
     <ScrollScreen
       title={t('campaignDetail.title')}
       rightAction={{ icon: 'dots-vertical', label: t('common.more'), onPress: openMenu }}
-      footer={campaign.status !== 'settled' && <NextStepButton campaign={campaign} onSelect={selectStep} />}
+      footer={!isFinished && <NextStepButton campaign={campaign} onSelect={selectStep} />}
       onRefresh={syncNow}
     >
       <SummaryCard campaign={campaign} onSelectStep={selectStep} />

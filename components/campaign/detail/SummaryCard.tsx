@@ -12,6 +12,7 @@ import { useToday } from '@/hooks/data/useToday';
 import { useTranslator } from '@/hooks/ui/useTranslator';
 import { getCampaignAlert } from '@/lib/domain/agenda/campaignAlert';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
+import { isCampaignFinished } from '@/lib/domain/settlement/settlements';
 import { getAlertBadge } from '@/lib/i18n/eventLabels';
 import { joinDetails } from '@/lib/i18n/labels';
 import { SPACING } from '@/lib/theme/metrics';
@@ -31,6 +32,8 @@ export function SummaryCard({ campaign, onSelectStep }: SummaryCardProps): React
   const alert = getCampaignAlert(useRecords(), campaign, today);
   const subtitle = joinDetails(campaign.brand, campaign.agency);
   const isCancelled = campaign.status === 'cancelled';
+  const isFinished = useRecords((records) => isCampaignFinished(records, campaign));
+  const finishedLabel = t(campaign.status === 'settled' ? 'status.settled' : 'campaignList.finished');
 
   return (
     <>
@@ -40,9 +43,7 @@ export function SummaryCard({ campaign, onSelectStep }: SummaryCardProps): React
             <Badge tone="neutral" label={t(`kind.${campaign.kind}`)} />
             {alert && <Badge {...getAlertBadge(t, alert, today)} />}
             {isCancelled && <Badge tone="danger" label={t('status.cancelled')} />}
-            {campaign.status === 'settled' && (
-              <Badge tone="payment" icon="check" label={t('status.settled')} />
-            )}
+            {isFinished && <Badge tone="payment" icon="check" label={finishedLabel} />}
           </View>
           <View style={styles.editButton}>
             <IconButton

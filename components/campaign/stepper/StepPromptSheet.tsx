@@ -66,6 +66,24 @@ function StartDateQuestion({ change: { campaign }, control }: QuestionProps): Re
   );
 }
 
+function PaidDateQuestion({ control }: Pick<QuestionProps, 'control'>): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const paidDate = useWatch({ control, name: 'paidDate' });
+  return (
+    <RowsCard>
+      <ControlledDateField
+        control={control}
+        name="paidDate"
+        label={t('stepper.paidDate')}
+        labelTone="payment"
+        warning={paidDate && paidDate > today ? t('settlementEditor.paidDateInFuture') : undefined}
+        isRequired
+      />
+    </RowsCard>
+  );
+}
+
 function PublicationQuestions({ change, control }: QuestionProps): ReactElement {
   const { t, formatAmount, formatDate } = useTranslator();
   const today = useToday();
@@ -162,17 +180,7 @@ export function StepPromptSheet({
       }
     >
       {change.needsStartDate && <StartDateQuestion change={change} control={control} />}
-      {change.settlementsToPay.length > 0 && (
-        <RowsCard>
-          <ControlledDateField
-            control={control}
-            name="paidDate"
-            label={t('stepper.paidDate')}
-            labelTone="payment"
-            isRequired
-          />
-        </RowsCard>
-      )}
+      {change.settlementsToPay.length > 0 && <PaidDateQuestion control={control} />}
       {change.isPublishing && <PublicationQuestions change={change} control={control} />}
     </Sheet>
   );

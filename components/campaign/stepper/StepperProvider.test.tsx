@@ -26,6 +26,18 @@ test('the pinned button advances one step with haptic feedback', async () => {
   expect(device.dependencies.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
+test('a double tap on the pinned button advances one step', async () => {
+  const device = await renderDetail({ status: 'applied', kind: 'product' });
+  await pressControl('선정으로 표시');
+  await pressControl('제품 수령으로 표시');
+  expect(device.getCampaign()?.status).toBe('selected');
+});
+
+test('a published campaign with nothing to collect has no pinned button', async () => {
+  await renderDetail({ status: 'published' });
+  expect(screen.queryByRole('button', { name: '정산 완료로 표시' })).toBeNull();
+});
+
 test('a step of a cancelled campaign restores it there', async () => {
   const device = await renderDetail({ status: 'cancelled' });
   await pressControl('작성 완료', 'radio');
@@ -95,6 +107,14 @@ describe('settling', () => {
     await pressControl('정산 완료로 표시');
     expect(device.getCampaign()?.status).toBe('settled');
     expect(device.getRecords().settlement.get(settlement.id)?.paidDate).toBe('2027-06-12');
+  });
+
+  test('warns about a paid date in the future', async () => {
+    const settlement = buildSettlement({ campaignId: CAMPAIGN_ID, amount: 50_000 });
+    await renderDetail({ status: 'published' }, { settlement: [settlement] });
+    await pressControl('정산 완료로 표시');
+    await pickValue('입금일', '2027-06-16');
+    expect(screen.getByText(/아직 오지 않은 날짜예요/)).toBeOnTheScreen();
   });
 
   test('is reversed by clearing the paid date', async () => {

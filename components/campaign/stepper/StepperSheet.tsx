@@ -9,6 +9,7 @@ import { useRecords } from '@/hooks/data/useRecords';
 import { useTranslator } from '@/hooks/ui/useTranslator';
 import { hasPlatformDeadlines } from '@/lib/domain/campaign/platformPosts';
 import type { Campaign, CampaignStep } from '@/lib/domain/records';
+import { isCampaignFinished } from '@/lib/domain/settlement/settlements';
 
 import { NextStepButton } from './NextStepButton';
 import { Stepper } from './Stepper';
@@ -24,6 +25,7 @@ interface StepperSheetProps {
 export function StepperSheet({ campaign, onSelect, onDismiss }: StepperSheetProps): ReactElement {
   const { t } = useTranslator();
   const hasPlatformList = useRecords((records) => hasPlatformDeadlines(records, campaign));
+  const isFinished = useRecords((records) => isCampaignFinished(records, campaign));
 
   function openDetail(): void {
     onDismiss();
@@ -36,7 +38,7 @@ export function StepperSheet({ campaign, onSelect, onDismiss }: StepperSheetProp
       title={campaign.title}
       onDismiss={onDismiss}
       footer={
-        campaign.status === 'settled' ? (
+        isFinished ? (
           detailButton
         ) : (
           <ButtonRow secondary={detailButton}>

@@ -9,7 +9,16 @@ test.each([
   ['settled', null],
   ['cancelled', null],
 ] as const)('the step after %s is %s', (status, expected) => {
-  expect(getNextStep(status)).toBe(expected);
+  expect(getNextStep(buildCampaign({ status }))).toBe(expected);
+});
+
+test.each<[Partial<Campaign>, string]>([
+  [{}, 'written'],
+  [{ goodsValue: 30_000 }, 'visited'],
+  [{ deadlineOffsetDays: 7 }, 'visited'],
+  [{ visitWindowEnd: '2027-06-20' }, 'visited'],
+])('a selected article with %j advances to %s', (fields, expected) => {
+  expect(getNextStep(buildCampaign({ kind: 'article', status: 'selected', ...fields }))).toBe(expected);
 });
 
 test.each<[Partial<Campaign>, string]>([

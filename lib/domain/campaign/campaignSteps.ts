@@ -10,9 +10,17 @@ import {
 } from '../records';
 import { hasReachedStep, hasVenueVisit } from '../status';
 
+/** Returns false for an article with no visit, goods or deadline that counts from a delivery. */
+function hasVisitOrDelivery(campaign: Campaign): boolean {
+  const { kind, goodsValue, deadlineOffsetDays } = campaign;
+  return kind !== 'article' || hasVenueVisit(campaign) || goodsValue > 0 || deadlineOffsetDays !== null;
+}
+
 /** Returns null for a settled or cancelled campaign. */
-export function getNextStep(status: CampaignStatus): CampaignStep | null {
-  return status === 'cancelled' ? null : (CAMPAIGN_STEPS[CAMPAIGN_STEPS.indexOf(status) + 1] ?? null);
+export function getNextStep(campaign: Campaign): CampaignStep | null {
+  const { status } = campaign;
+  if (status === 'selected' && !hasVisitOrDelivery(campaign)) return 'written';
+  return CAMPAIGN_STEPS.find((step) => isAwaitingStep(status, step)) ?? null;
 }
 
 /** Returns true while `step` is still ahead. Nothing is ahead of a cancelled campaign. */

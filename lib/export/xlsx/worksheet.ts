@@ -1,7 +1,7 @@
 import { DAY_MS, type DateString } from '@/lib/domain/dates';
 
 import type { SharedStrings } from './sharedStrings';
-import { getColumnName, type CellFormat, type CellValue, type Sheet, type SheetColumn } from './sheet';
+import { getColumnName, type Sheet, type SheetColumn } from './sheet';
 import { STYLE_INDEX } from './styles';
 import { SPREADSHEET_NAMESPACE, XML_DECLARATION } from './xml';
 
@@ -24,17 +24,19 @@ function getColumnWidth({ header, width }: SheetColumn): number {
   return Math.max(width, header.length + hangulCount + HEADER_PADDING_WIDTH);
 }
 
-function isMultilineText(value: CellValue): value is string {
-  return typeof value === 'string' && value.includes('\n');
+/** A row with line breaks gets a fixed height: otherwise Excel grows it without limit and LibreOffice overprints the next. */
+function buildHeightAttributes(lineCount: number): string {
+  return lineCount === 1 ? '' : ` ht="${LINE_HEIGHT * lineCount}" customHeight="1"`;
 }
 
-/** A row with line breaks gets a fixed height: otherwise Excel grows it without limit and LibreOffice overprints the next. */
-function buildHeightAttributes(values: readonly CellValue[]): string {
-  const lineCounts = values
-    .filter(isMultilineText)
-    .map((text) => text.split('\n', MAX_VISIBLE_LINE_COUNT).length);
-  return lineCounts.length === 0 ? '' : ` ht="${LINE_HEIGHT * Math.max(...lineCounts)}" customHeight="1"`;
-}
+/** A cell's XML between its reference and its value. It is built once rather than for every cell. */
+const CELL_INFIXES = {
+  header: `" s="${STYLE_INDEX.header}" t="s"><v>`,
+  text: `" s="${STYLE_INDEX.text}" t="s"><v>`,
+  multilineText: `" s="${STYLE_INDEX.multilineText}" t="s"><v>`,
+  number: `" s="${STYLE_INDEX.number}"><v>`,
+  date: `" s="${STYLE_INDEX.date}"><v>`,
+};
 
 function buildWorksheetStart(sheet: Sheet, range: string): string {
   const columns = sheet.columns.map(
@@ -54,34 +56,37 @@ function buildWorksheetStart(sheet: Sheet, range: string): string {
 
 /** Yields the start of the part with the header row, one fragment per data row, and the end. */
 export function* generateWorksheetXml(sheet: Sheet, sharedStrings: SharedStrings): Generator<string> {
-  const columns = sheet.columns.map((column, index) => ({ ...column, name: getColumnName(index) }));
-  const range = `A1:${getColumnName(columns.length - 1)}${sheet.rowCount + 1}`;
+  const { columns, rowCount } = sheet;
+  const cellPrefixes = columns.map((_, index) => `<c r="${getColumnName(index)}`);
+  const range = `A1:${getColumnName(columns.length - 1)}${rowCount + 1}`;
 
-  function buildTextCell(reference: string, styleIndex: number, text: string): string {
-    return `<c r="${reference}" s="${styleIndex}" t="s"><v>${sharedStrings.addText(text)}</v></c>`;
+  function buildRow(rowIndex: number): string {
+    const rowNumber = String(rowIndex + 2);
+    let cells = '';
+    let lineCount = 1;
+    sheet.getRowValues(rowIndex).forEach((value, columnIndex) => {
+      if (value === null || value === '') return;
+      let content: string;
+      if (typeof value === 'number') {
+        content = CELL_INFIXES.number + value;
+      } else if (columns[columnIndex]?.format === 'date') {
+        content = CELL_INFIXES.date + toDateSerial(value);
+      } else if (value.includes('\n')) {
+        content = CELL_INFIXES.multilineText + sharedStrings.addText(value);
+        lineCount = Math.max(lineCount, value.split('\n', MAX_VISIBLE_LINE_COUNT).length);
+      } else {
+        content = CELL_INFIXES.text + sharedStrings.addText(value);
+      }
+      cells += `${cellPrefixes[columnIndex]}${rowNumber}${content}</v></c>`;
+    });
+    return `<row r="${rowNumber}"${buildHeightAttributes(lineCount)}>${cells}</row>`;
   }
 
-  function buildCell(reference: string, format: CellFormat, value: NonNullable<CellValue>): string {
-    if (isMultilineText(value)) return buildTextCell(reference, STYLE_INDEX.multilineText, value);
-    if (format === 'text') return buildTextCell(reference, STYLE_INDEX.text, String(value));
-    const numericValue = format === 'date' ? toDateSerial(String(value)) : value;
-    return `<c r="${reference}" s="${STYLE_INDEX[format]}"><v>${numericValue}</v></c>`;
-  }
-
-  const headerCells = columns.map(({ name, header }) =>
-    buildTextCell(`${name}1`, STYLE_INDEX.header, header),
+  const headerCells = columns.map(
+    ({ header }, index) =>
+      `${cellPrefixes[index]}1${CELL_INFIXES.header}${sharedStrings.addText(header)}</v></c>`,
   );
   yield `${buildWorksheetStart(sheet, range)}<row r="1" ht="24" customHeight="1">${headerCells.join('')}</row>`;
-
-  for (let rowIndex = 0; rowIndex < sheet.rowCount; rowIndex += 1) {
-    const rowNumber = String(rowIndex + 2);
-    const values = sheet.getRowValues(rowIndex);
-    let cells = '';
-    columns.forEach(({ name, format }, columnIndex) => {
-      const value = values[columnIndex] ?? '';
-      if (value !== '') cells += buildCell(name + rowNumber, format, value);
-    });
-    yield `<row r="${rowNumber}"${buildHeightAttributes(values)}>${cells}</row>`;
-  }
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) yield buildRow(rowIndex);
   yield `</sheetData><autoFilter ref="${range}"/></worksheet>`;
 }

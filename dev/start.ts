@@ -16,6 +16,7 @@ if (spawnSync('go', ['version']).error) {
 const previewPort = process.env.PREVIEW_PORT || '8090';
 const serverAddress = (process.env.HTTP_ADDR || '127.0.0.1:8080').replace(/^(0\.0\.0\.0)?:/, '127.0.0.1:');
 
+console.log(`Preview: http://localhost:${previewPort}`);
 console.log('Compiling the server; the first run takes about two minutes.');
 const { result } = concurrently(
   [

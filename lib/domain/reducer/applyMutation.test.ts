@@ -18,7 +18,7 @@ interface RuleCase {
 
 function readRuleCases(): RuleCase[] {
   const json = readFileSync(
-    join(__dirname, '../../server/internal/records/testdata/rule_cases.json'),
+    join(__dirname, '../../../server/internal/records/testdata/rule_cases.json'),
     'utf8',
   );
   const { ids } = JSON.parse(json);

@@ -1,3 +1,4 @@
+import { createCampaignLookup } from '../campaignLookup';
 import type { DateString } from '../dates';
 import type { Campaign, Platform, PlatformPost, RecordSet } from '../records';
 
@@ -12,31 +13,15 @@ export interface PlatformDeadline {
 
 type PlatformPostRecords = Pick<RecordSet, 'platformPost'>;
 
-const postIndexCache = new WeakMap<RecordSet['platformPost'], Map<string, PlatformPost[]>>();
-
-/** Indexes by `campaignId`, because deriving one UUIDv5 per lookup is too slow for the selectors. */
-function getPostsByCampaignId(posts: RecordSet['platformPost']): Map<string, PlatformPost[]> {
-  const cachedIndex = postIndexCache.get(posts);
-  if (cachedIndex) return cachedIndex;
-
-  const index = new Map<string, PlatformPost[]>();
-  for (const post of posts.values()) {
-    const campaignPosts = index.get(post.campaignId);
-    if (campaignPosts) campaignPosts.push(post);
-    else index.set(post.campaignId, [post]);
-  }
-  postIndexCache.set(posts, index);
-  return index;
-}
+/** Deriving one UUIDv5 per lookup is too slow for the selectors, so posts are found by `campaignId`. */
+const lookUpPosts = createCampaignLookup<PlatformPost>();
 
 export function findPlatformPost(
   records: PlatformPostRecords,
   campaignId: string,
   platform: Platform,
 ): PlatformPost | undefined {
-  return getPostsByCampaignId(records.platformPost)
-    .get(campaignId)
-    ?.find((post) => post.platform === platform);
+  return lookUpPosts(records.platformPost, campaignId).find((post) => post.platform === platform);
 }
 
 /** Returns one entry per element of `campaign.platforms`. Posts of removed platforms are ignored. */

@@ -1,3 +1,4 @@
+import { createCampaignLookup } from '../campaignLookup';
 import type { DateString } from '../dates';
 import type { Campaign, RecordSet, Settlement, SettlementStatus } from '../records';
 import { hasReachedStep } from '../status';
@@ -84,27 +85,11 @@ export function getUnpaidSummary(records: RecordSet, today: DateString): UnpaidS
   return summary;
 }
 
-const NO_SETTLEMENTS: readonly Settlement[] = [];
-const campaignIndexCache = new WeakMap<RecordSet['settlement'], Map<string, Settlement[]>>();
-
-function indexByCampaignId(settlements: RecordSet['settlement']): Map<string, Settlement[]> {
-  const index = new Map<string, Settlement[]>();
-  for (const settlement of settlements.values()) {
-    const group = index.get(settlement.campaignId);
-    if (group) group.push(settlement);
-    else index.set(settlement.campaignId, [settlement]);
-  }
-  return index;
-}
+const lookUpSettlements = createCampaignLookup<Settlement>();
 
 /** Returns all of a campaign's settlements, counted or not. The array is stable until a settlement changes. */
 export function listCampaignSettlements(records: RecordSet, campaignId: string): readonly Settlement[] {
-  let index = campaignIndexCache.get(records.settlement);
-  if (!index) {
-    index = indexByCampaignId(records.settlement);
-    campaignIndexCache.set(records.settlement, index);
-  }
-  return index.get(campaignId) ?? NO_SETTLEMENTS;
+  return lookUpSettlements(records.settlement, campaignId);
 }
 
 const unpaidCampaignIdsCache = new WeakMap<RecordSet['settlement'], Set<string>>();

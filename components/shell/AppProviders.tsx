@@ -4,9 +4,10 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { OverlayHost } from '@/components/ui/layout/OverlayHost';
 import { ServicesContext } from '@/hooks/data/useServices';
 import { useSettings } from '@/hooks/data/useSettings';
 import { PaletteContext } from '@/hooks/ui/usePalette';
@@ -47,7 +48,10 @@ export function AppearanceProvider({
   );
 }
 
-/** Portal content renders at `Portal.Host`, so every context that a sheet needs is provided above it. */
+/**
+ * An overlay renders at its host, so every context that it needs is provided above the hosts.
+ * The outer host keeps confirmation dialogs above the sheets of the inner one.
+ */
 function InteractionProviders({ children }: { children: ReactNode }): ReactElement {
   return (
     <AppearanceProvider language={useSettings().language}>
@@ -56,11 +60,11 @@ function InteractionProviders({ children }: { children: ReactNode }): ReactEleme
           <ActionSheetProvider>
             <View style={styles.fill}>
               <SnackbarProvider>
-                <Portal.Host>
+                <OverlayHost>
                   <ConfirmProvider>
-                    <Portal.Host>{children}</Portal.Host>
+                    <OverlayHost>{children}</OverlayHost>
                   </ConfirmProvider>
-                </Portal.Host>
+                </OverlayHost>
               </SnackbarProvider>
             </View>
           </ActionSheetProvider>

@@ -6,6 +6,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { usePalette } from '@/hooks/ui/usePalette';
 
+import { getScreenReaderProps, useIsOverlayCovered } from './OverlayHost';
+
 interface OverlayProps {
   label: string;
   placement: 'center' | 'flex-end';
@@ -16,6 +18,7 @@ interface OverlayProps {
 /** A modal layer over a scrim. It is a portal rather than a native modal, so that overlays can stack on iOS. */
 export function Overlay({ label, placement, onDismiss, children }: OverlayProps): ReactElement {
   const palette = usePalette();
+  const isCovered = useIsOverlayCovered();
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
     return true;
@@ -34,6 +37,7 @@ export function Overlay({ label, placement, onDismiss, children }: OverlayProps)
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onDismiss}
+        {...getScreenReaderProps(isCovered)}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,11 +21,28 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet, shown for as long as it is mounted. Navigation hooks are unavailable inside; use `router`. */
+/** A link or a notification can open another screen, which the previous screen's sheet would cover. */
+function useDismissOnNavigation(onDismiss: () => void): void {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  const hasNavigated = pathname !== initialPathname;
+  const dismissSheet = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (hasNavigated) dismissSheet();
+  }, [hasNavigated]);
+}
+
+/**
+ * A bottom sheet, shown for as long as it is mounted. Its children render in a portal:
+ * - Navigation hooks are unavailable to them; use `router`.
+ * - They get new props one commit late, so a text input's state must live in a child. A late `value`
+ *   makes React Native restore the previous text, which breaks Hangul composition.
+ */
 export function Sheet({ title, message, onDismiss, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslator();
   const { background } = usePalette();
   const insets = useSafeAreaInsets();
+  useDismissOnNavigation(onDismiss);
   return (
     <Overlay label={title} placement="flex-end" onDismiss={onDismiss}>
       <Animated.View

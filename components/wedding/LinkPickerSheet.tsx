@@ -22,18 +22,17 @@ interface LinkPickerSheetProps<Choice> {
   onDismiss(): void;
 }
 
-/** Chooses the campaign for an item, or the item for a campaign. */
-export function LinkPickerSheet<Choice extends { id: string; title: string }>(
+function SearchableChoices<Choice extends { id: string; title: string }>(
   props: LinkPickerSheetProps<Choice>,
 ): ReactElement {
-  const { title, searchLabel, choices, getDetail, onChoose, onDismiss } = props;
+  const { searchLabel, choices, getDetail, onChoose, onDismiss } = props;
   const { t } = useTranslator();
   const [query, setQuery] = useState('');
   const matches = searchCampaigns(choices, query);
   const hiddenCount = matches.length - MAX_ROW_COUNT;
 
   return (
-    <Sheet title={title} onDismiss={onDismiss}>
+    <>
       {choices.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField label={searchLabel} query={query} onChange={setQuery} />
       )}
@@ -57,6 +56,17 @@ export function LinkPickerSheet<Choice extends { id: string; title: string }>(
           {hiddenCount > 0 ? t('wedding.moreMatches', { count: hiddenCount }) : t('wedding.noMatches')}
         </Text>
       )}
+    </>
+  );
+}
+
+/** Chooses the campaign for an item, or the item for a campaign. */
+export function LinkPickerSheet<Choice extends { id: string; title: string }>(
+  props: LinkPickerSheetProps<Choice>,
+): ReactElement {
+  return (
+    <Sheet title={props.title} onDismiss={props.onDismiss}>
+      <SearchableChoices {...props} />
     </Sheet>
   );
 }

@@ -1,8 +1,10 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { SnackbarContext, SnackbarVisibilityContext, type ShowSnackbar } from '@/hooks/ui/useSnackbar';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { TYPOGRAPHY } from '@/lib/theme/typography';
@@ -18,6 +20,25 @@ interface SnackbarState {
   action: Parameters<ShowSnackbar>[1];
 }
 
+/** Rises with the keyboard, which stays open when a save fails. */
+function SnackbarLayer({ message, action, onDismiss }: SnackbarState & { onDismiss(): void }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <Snackbar
+        visible
+        duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        onDismiss={onDismiss}
+        action={action && { ...action, labelStyle: TYPOGRAPHY.strong, contentStyle: styles.action }}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+      >
+        <Text color="onPrimary">{message}</Text>
+      </Snackbar>
+    </KeyboardStickyView>
+  );
+}
+
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>(
@@ -29,23 +50,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     <SnackbarContext value={showSnackbar}>
       <SnackbarVisibilityContext value={snackbar !== null}>{children}</SnackbarVisibilityContext>
       {snackbar && (
-        <Snackbar
+        <SnackbarLayer
           key={snackbar.id}
-          visible
-          duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+          {...snackbar}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-          action={
-            snackbar.action && {
-              ...snackbar.action,
-              labelStyle: TYPOGRAPHY.strong,
-              contentStyle: styles.action,
-            }
-          }
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
-        >
-          <Text color="onPrimary">{snackbar.message}</Text>
-        </Snackbar>
+        />
       )}
     </SnackbarContext>
   );

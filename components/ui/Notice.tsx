@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import type { Tone } from '@/lib/theme/palette';
@@ -25,6 +26,7 @@ interface NoticeProps {
 
 export function Notice({ severity, message, icon, action }: NoticeProps): ReactElement {
   const { tone, icon: defaultIcon } = NOTICE_STYLES[severity];
+  useAnnouncement(severity === 'error' ? message : undefined);
   return (
     <View
       role={severity === 'error' ? 'alert' : undefined}

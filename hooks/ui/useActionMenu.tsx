@@ -1,6 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
@@ -27,6 +28,8 @@ export function useActionMenu(): (actions: MenuAction[], title?: string) => void
     (actions, title) => {
       const dangerColor = palette.tones.danger.foreground;
       const rows: Omit<MenuAction, 'onPress'>[] = [...actions, { label: t('common.cancel'), icon: 'close' }];
+      // Android's sheet is an ordinary view, which the keyboard would cover.
+      Keyboard.dismiss();
       showActionSheetWithOptions(
         {
           title,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Icon } from '../Icon';
@@ -14,6 +15,7 @@ export interface FieldMessageProps {
 
 /** The line under a field: its error, else its warning, else its hint. */
 export function FieldMessage({ error, warning, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   const message = error || warning || hint;
   if (!message) return null;
   const color = error ? 'danger' : warning ? 'deadline' : 'mutedText';

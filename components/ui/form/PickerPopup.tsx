@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/hooks/data/useServices';
 import { useTranslator } from '@/hooks/ui/useTranslator';
+import { SPACING } from '@/lib/theme/metrics';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -42,9 +44,12 @@ export function PickerPopup({
       onDismiss={onDismiss}
       footer={<Button label={t('common.confirm')} onPress={() => confirmValue(value)} />}
     >
-      <Card>
+      <Card style={styles.card}>
         <Picker {...pickerProps} onChange={setValue} />
       </Card>
     </Sheet>
   );
 }
+
+// The iOS picker is 320 points wide, which the default padding would not leave on a 375-point screen.
+const styles = StyleSheet.create({ card: { paddingHorizontal: SPACING.sm } });

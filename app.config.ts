@@ -132,14 +132,18 @@ export default function createConfig(): ExpoConfig {
       },
       // Without it, Android 12 and later may delay a reminder by up to an hour.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Requested by the template, or by libraries for features that the app does not use.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       ['expo-localization', { supportedLocales: ['ko', 'en'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: './assets/images/notification-icon.png', color: INK_COLOR }],

@@ -26,6 +26,12 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      // The source, as in Metro: Babel does not recognize the gesture callbacks of the CommonJS build as worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpNativeMocks.ts'],
   };

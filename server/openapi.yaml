@@ -5,6 +5,8 @@ info:
   description: |
     Dates are `yyyy-mm-dd` in Asia/Seoul and instants are RFC 3339, both within the years 1900 to 2999.
     Text lengths count Unicode code points. A request body is valid UTF-8 of at most 4 MiB.
+    A 401 has the code `account_deleted` when the token's account was deleted, `account_lost` when it is newer than
+    the backup that this database was restored from, and `unauthorized` otherwise.
 
 security:
   - bearerAuth: []

@@ -19,6 +19,8 @@ export class Accounts {
   readonly revocationListeners = new Set<(token: string) => void>();
   private readonly accountsByEmail = new Map<string, Account>();
   private readonly accountsByToken = new Map<string, Account>();
+  /** The error code for each token whose account no longer exists. */
+  private readonly errorCodesByToken = new Map<string | null, string>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -44,7 +46,7 @@ export class Accounts {
   /** Throws a 401 unless `token` names a live session. */
   authenticate(token: string | null): Account {
     const account = this.findAccount(token);
-    if (!account) throw new HttpError(401, 'unauthorized');
+    if (!account) throw new HttpError(401, this.errorCodesByToken.get(token) ?? 'unauthorized');
     return account;
   }
 
@@ -60,6 +62,18 @@ export class Accounts {
   }
 
   deleteAccount(email: string): void {
+    this.removeAccount(email, 'account_deleted');
+  }
+
+  /** Removes the account as restoring an older backup does. */
+  loseAccount(email: string): void {
+    this.removeAccount(email, 'account_lost');
+  }
+
+  private removeAccount(email: string, errorCode: string): void {
+    for (const [token, { user }] of this.accountsByToken) {
+      if (user.email === normalizeEmail(email)) this.errorCodesByToken.set(token, errorCode);
+    }
     this.revokeAllSessions(email);
     this.accountsByEmail.delete(normalizeEmail(email));
   }

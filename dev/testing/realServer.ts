@@ -66,9 +66,9 @@ export async function startRealServerDevice(baseUrl: string, email: string) {
 
 /** Returns everything that the server holds for `email`, as a new device would pull it. */
 export async function pullServerState(baseUrl: string, email: string): Promise<RecordState> {
-  const { token } = await createDevSession(baseUrl, email);
+  const { token, user } = await createDevSession(baseUrl, email);
   const api = createApiClient({ baseUrl, getToken: () => token, onUnauthorized() {} });
-  const { changes } = await exchangeChanges(api, EMPTY_REPLICA_STATE, new AbortController().signal);
+  const { changes } = await exchangeChanges(api, user.id, EMPTY_REPLICA_STATE, new AbortController().signal);
   const draft = new RecordDraft(EMPTY_RECORD_STATE);
   for (const change of changes) draft.putChange(change);
   return draft.toState();

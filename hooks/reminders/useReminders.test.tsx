@@ -81,6 +81,16 @@ describe('scheduling', () => {
     expect(listReminders(device)).toEqual([]);
   });
 
+  test('deleting the account on another device cancels the reminders', async () => {
+    const device = await launchApp([datedCampaign]);
+    await act(async () => {
+      device.server.accounts.deleteAccount(TEST_EMAIL);
+      await device.syncNow();
+    });
+    await waitForReconciliation();
+    expect(listReminders(device)).toEqual([]);
+  });
+
   test('a tap opens the campaign', async () => {
     const device = await launchApp([datedCampaign]);
     await act(async () => device.dependencies.pushGateway.tapNotification(listReminders(device)[0]!.url));

@@ -10,8 +10,8 @@ interface ApiClientOptions {
   baseUrl: string;
   adapter?: AxiosAdapter;
   getToken(): string | null;
-  /** Called when the server refuses the current token. */
-  onUnauthorized(): void;
+  /** Called with the error code when the server refuses the current token. */
+  onUnauthorized(code: string | undefined): void;
 }
 
 export function createApiClient({ baseUrl, adapter, getToken, onUnauthorized }: ApiClientOptions): ApiClient {
@@ -37,8 +37,9 @@ export function createApiClient({ baseUrl, adapter, getToken, onUnauthorized }: 
     if (!isAxiosError(error)) throw error;
     // A late 401 for an earlier session's token must not end the current session.
     const hasCurrentToken = error.config?.headers.get('Authorization') === `Bearer ${getToken()}`;
-    if (error.response?.status === 401 && hasCurrentToken) onUnauthorized();
-    throw toApiError(error);
+    const apiError = toApiError(error);
+    if (apiError.status === 401 && hasCurrentToken) onUnauthorized(apiError.code);
+    throw apiError;
   });
 
   return client;

@@ -22,7 +22,7 @@ export interface Services {
   /** Resolves once the session and the local data are loaded. It does not wait for the network. */
   start(): Promise<void>;
   stop(): void;
-  /** `listener` runs after the local data is cleared: on sign-out, and before a different user's sign-in. */
+  /** `listener` runs after the local data is cleared: on sign-out or account deletion, and before another user's sign-in. */
   onLocalDataCleared(listener: Listener): Unsubscribe;
   /** `listener` runs at the start of `signOut`, while the token is still valid. */
   onBeforeSignOut(listener: Listener): Unsubscribe;
@@ -52,13 +52,18 @@ export function createServices(dependencies: Dependencies): Services {
     baseUrl: dependencies.apiBaseUrl,
     adapter: dependencies.httpAdapter,
     getToken: () => session.getState().token,
-    onUnauthorized: () => expireSession(),
+    onUnauthorized: (code) => handleUnauthorized(code),
   });
   const replica = new Replica(dependencies, (state) => {
     publishRecords(records, state);
     sync.setState({ pendingCount: state.queue.length });
   });
-  const { store: sync, scheduler } = createSyncStore(dependencies, api, replica);
+  const { store: sync, scheduler } = createSyncStore(
+    dependencies,
+    api,
+    replica,
+    () => session.getState().user?.id,
+  );
   const clock = createClockStore(dependencies.clock);
 
   const records = createRecordsStore(async (edits) => {
@@ -70,7 +75,7 @@ export function createServices(dependencies: Dependencies): Services {
   const {
     store: session,
     restoreSession,
-    expireSession,
+    handleUnauthorized,
   } = createSessionController({
     storage,
     tokenStore,

@@ -82,6 +82,46 @@ describe('after a 401', () => {
   });
 });
 
+describe('after the account is lost in a restore', () => {
+  beforeEach(async () => {
+    device.server.accounts.loseAccount(TEST_EMAIL);
+    await device.syncNow();
+  });
+
+  test("the same address's sign-in uploads the records, also after a relaunch", async () => {
+    await device.relaunchApp();
+    await signIn(TEST_EMAIL);
+    expect(device.getServerRecords().campaign.has(campaign.id)).toBe(true);
+  });
+
+  test("another address's sign-in clears the records", async () => {
+    await signIn('other@example.com');
+    expect(device.getRecords().campaign.size).toBe(0);
+  });
+});
+
+describe('after the account is deleted on another device', () => {
+  test('the 401 removes the records, the queue and the drafts', async () => {
+    const { network, storage, database } = device.dependencies;
+    network.setOnline(false);
+    await device.saveEdits(feeEdits);
+    await storage.setItem('user:draft', 'text');
+    device.server.accounts.deleteAccount(TEST_EMAIL);
+    network.setOnline(true);
+    await new Promise<void>((resolve) => device.services.onLocalDataCleared(resolve));
+    const userKeys = [...storage.values.keys()].filter((key) => key.startsWith('user:'));
+    expect([userKeys, readCursor(database), device.getRecords().campaign.size]).toEqual([[], null, 0]);
+  });
+
+  test('a device whose session had already expired starts empty', async () => {
+    device.server.accounts.revokeAllSessions(TEST_EMAIL);
+    await device.syncNow();
+    device.server.accounts.deleteAccount(TEST_EMAIL);
+    await signIn(TEST_EMAIL);
+    expect(device.getRecords().campaign.size).toBe(0);
+  });
+});
+
 describe('sign-out', () => {
   test('revokes the token on the server', async () => {
     const { token } = getSession();

@@ -6,6 +6,8 @@ import { createMutex } from '@/lib/sync/mutex';
 
 /** Names the owner of the local data. It is written before, and removed after, any of that data. */
 const OWNER_KEY = 'session:user';
+/** Present while `isAccountLost` is true. */
+const ACCOUNT_LOST_KEY = 'user:isAccountLost';
 
 export interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -14,6 +16,8 @@ export interface SessionState {
   token: string | null;
   /** True after a 401. The local data and the queue are kept for the same user's next sign-in. */
   isExpired: boolean;
+  /** True when the server was restored from a backup older than the owner's account. */
+  isAccountLost: boolean;
   /** Clears the local data first when it belongs to another user. */
   startSession(session: Session): Promise<void>;
   updateUser(user: User): Promise<void>;
@@ -35,7 +39,13 @@ interface SessionOptions extends Pick<Dependencies, 'storage' | 'tokenStore'> {
 interface SessionController {
   store: SessionStore;
   restoreSession(): Promise<void>;
-  expireSession(): void;
+  /** Ends the session after a 401 with the error code `code`. */
+  handleUnauthorized(code: string | undefined): void;
+}
+
+/** A lost account's address signs in with a new user id, and that account inherits the local data. */
+export function ownsLocalData({ user: owner, isAccountLost }: SessionState, user: User): boolean {
+  return owner?.id === user.id || (isAccountLost && owner?.email === user.email);
 }
 
 export function createSessionController(options: SessionOptions): SessionController {
@@ -47,6 +57,7 @@ export function createSessionController(options: SessionOptions): SessionControl
     user: null,
     token: null,
     isExpired: false,
+    isAccountLost: false,
     startSession: (session) => runExclusive(() => startSession(session)),
     updateUser: (user) => runExclusive(() => updateUser(user)),
     clearLocalSession: () => runExclusive(clearLocalSession),
@@ -57,17 +68,18 @@ export function createSessionController(options: SessionOptions): SessionControl
   }));
 
   async function clearLocalSession(): Promise<void> {
-    store.setState({ status: 'signedOut', user: null, token: null, isExpired: false });
+    store.setState({ status: 'signedOut', user: null, token: null, isExpired: false, isAccountLost: false });
     await tokenStore.deleteToken();
     await options.clearUserData();
     await storage.removeItem(OWNER_KEY);
   }
 
   async function startSession({ token, user }: Session): Promise<void> {
-    if (store.getState().user?.id !== user.id) await clearLocalSession();
+    if (!ownsLocalData(store.getState(), user)) await clearLocalSession();
     await storage.setItem(OWNER_KEY, JSON.stringify(user));
+    if (store.getState().isAccountLost) await storage.removeItem(ACCOUNT_LOST_KEY);
     await tokenStore.writeToken(token);
-    store.setState({ status: 'signedIn', user, token, isExpired: false });
+    store.setState({ status: 'signedIn', user, token, isExpired: false, isAccountLost: false });
   }
 
   async function updateUser(user: User): Promise<void> {
@@ -87,21 +99,29 @@ export function createSessionController(options: SessionOptions): SessionControl
     }
     await options.loadUserData();
     const isExpired = token === null;
+    const isAccountLost = isExpired && (await storage.getItem(ACCOUNT_LOST_KEY)) !== null;
     store.setState({
       status: isExpired ? 'signedOut' : 'signedIn',
       user: JSON.parse(ownerJson),
       token,
       isExpired,
+      isAccountLost,
     });
   }
 
-  function expireSession(): void {
-    store.setState({ status: 'signedOut', token: null, isExpired: true });
-    // If the deletion fails, the next launch gets another 401.
-    runExclusive(async () => {
-      if (store.getState().isExpired) await tokenStore.deleteToken();
-    }).catch(() => undefined);
+  async function storeExpiry(): Promise<void> {
+    const { isExpired, isAccountLost } = store.getState();
+    if (isAccountLost) await storage.setItem(ACCOUNT_LOST_KEY, 'true');
+    if (isExpired) await tokenStore.deleteToken();
   }
 
-  return { store, restoreSession: () => runExclusive(restoreSession), expireSession };
+  function handleUnauthorized(code: string | undefined): void {
+    const isAccountDeleted = code === 'account_deleted';
+    const isAccountLost = code === 'account_lost';
+    store.setState({ status: 'signedOut', token: null, isExpired: !isAccountDeleted, isAccountLost });
+    // After a failed write, the next launch gets the same 401 or the next sign-in clears the data.
+    runExclusive(isAccountDeleted ? clearLocalSession : storeExpiry).catch(() => undefined);
+  }
+
+  return { store, restoreSession: () => runExclusive(restoreSession), handleUnauthorized };
 }

@@ -30,6 +30,7 @@ export function createSyncStore(
   { storage, clock }: Pick<Dependencies, 'storage' | 'clock'>,
   api: ApiClient,
   replica: Replica,
+  getUserId: () => string | undefined,
 ): { store: SyncStore; scheduler: SyncScheduler } {
   const scheduler = new SyncScheduler(runSync, (progress) => store.setState(progress));
   const store = createStore<SyncState>((setState) => ({
@@ -54,8 +55,10 @@ export function createSyncStore(
   }
 
   async function runSync(signal: AbortSignal): Promise<void> {
+    const userId = getUserId();
+    if (userId === undefined) return;
     const sentState = replica.state;
-    const result = await exchangeChanges(api, sentState, signal);
+    const result = await exchangeChanges(api, userId, sentState, signal);
     if (signal.aborted) return;
     // Rejections are stored before their mutations are dequeued, so that a crash cannot hide them.
     const rejections = listRejections(sentState, result.results);

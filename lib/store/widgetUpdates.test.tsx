@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { startSignedInDevice, type TestDevice } from '@/dev/testing/testServices';
+import { startSignedInDevice, TEST_EMAIL, type TestDevice } from '@/dev/testing/testServices';
 import { HOUR_MS } from '@/lib/domain/dates';
 import type { Edit } from '@/lib/domain/records';
 
@@ -76,6 +76,14 @@ it('renews the timestamp on foreground', async () => {
 it('clears the snapshot at sign-out', async () => {
   await device.saveEdits([CAMPAIGN_CREATION]);
   await device.services.session.getState().signOut();
+  await waitFor(() => expect(getLastSnapshot()).toEqual({ status: 'signedOut', language: 'ko' }));
+});
+
+it('clears the snapshot when the account is deleted on another device', async () => {
+  await device.saveEdits([CAMPAIGN_CREATION]);
+  await waitForSnapshot(SNAPSHOT_WITH_CAMPAIGN);
+  device.server.accounts.deleteAccount(TEST_EMAIL);
+  await device.syncNow();
   await waitFor(() => expect(getLastSnapshot()).toEqual({ status: 'signedOut', language: 'ko' }));
 });
 

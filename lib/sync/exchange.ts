@@ -66,19 +66,27 @@ async function pushAndPull(
   return { results, changes, cursor: response.cursor, isComplete: startCursor === null };
 }
 
+/** The id of the settings record is the user id, which changes when an account is lost in a restore. */
+function assignSettingsId(mutations: readonly WireMutation[], userId: string): WireMutation[] {
+  return mutations.map((mutation) =>
+    mutation.entity === 'settings' ? { ...mutation, id: userId } : mutation,
+  );
+}
+
 /** Sends the queue and collects the server's changes. It stores nothing. */
 export async function exchangeChanges(
   api: ApiClient,
+  userId: string,
   { confirmed, cursor, queue }: ReplicaState,
   signal: AbortSignal,
 ): Promise<ExchangeResult> {
-  const mutations = listQueuedMutations(queue).map(toWireMutation);
+  const mutations = assignSettingsId(listQueuedMutations(queue).map(toWireMutation), userId);
   try {
     return await pushAndPull(api, cursor, mutations, signal);
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'unknown_cursor')) throw error;
     // The server was restored from a backup, so this device may hold records that the server has lost.
-    const reuploads = listReuploadMutations(confirmed);
+    const reuploads = assignSettingsId(listReuploadMutations(confirmed), userId);
     const result = await pushAndPull(api, null, [...reuploads, ...mutations], signal);
     return { ...result, results: result.results.slice(reuploads.length) };
   }

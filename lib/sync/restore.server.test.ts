@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import { buildDelete, buildUpsert } from '@/dev/testing/editBuilders';
-import { pullServerState, startRealServerDevice, type RealServerDevice } from '@/dev/testing/realServer';
+import {
+  createDevSession,
+  pullServerState,
+  startRealServerDevice,
+  type RealServerDevice,
+} from '@/dev/testing/realServer';
 import { SERVER_DIRECTORY, startDevServer, type DevServer } from '@/dev/testing/startDevServer';
 import { copyDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/testing/temporaryDatabase';
 import { getAutomaticSettlementId } from '@/lib/domain/recordIds';
@@ -12,6 +17,7 @@ import type { RecordSet } from '@/lib/domain/records';
 /** The first run compiles the production entry point. */
 const SETUP_TIMEOUT_MS = 300_000;
 const EMAIL = 'restore@example.com';
+const LOST_EMAIL = 'lost@example.com';
 const ids = {
   edited: randomUUID(),
   deleted: randomUUID(),
@@ -26,6 +32,8 @@ const databaseUrls: string[] = [];
 let server: DevServer;
 let phone: RealServerDevice;
 let tablet: RealServerDevice;
+/** Its account is created after the backup. */
+let lostAccountPhone: RealServerDevice;
 let recordsBeforeRestore: RecordSet;
 let serverRecords: RecordSet;
 
@@ -76,6 +84,20 @@ async function editAfterBackup(): Promise<void> {
   await phone.saveEdits([buildUpsert('campaign', ids.queued, { title: '대기 중' })]);
 }
 
+async function createAccountAfterBackup(): Promise<void> {
+  lostAccountPhone = await startRealServerDevice(server.baseUrl, LOST_EMAIL);
+  const userId = String(lostAccountPhone.services.session.getState().user?.id);
+  await lostAccountPhone.saveEdits([
+    buildUpsert('campaign', ids.created, { title: '새 계정' }),
+    buildUpsert('settings', userId, { language: 'en' }),
+  ]);
+  await lostAccountPhone.syncOnce();
+  await lostAccountPhone.saveEdits([
+    buildUpsert('campaign', ids.queued, { title: '대기 중' }),
+    buildUpsert('settings', userId, { weddingDate: '2027-10-09' }),
+  ]);
+}
+
 beforeAll(async () => {
   databaseUrls.push(createTemporaryDatabaseUrl());
   server = await startDevServer({ databaseUrl: databaseUrls[0] });
@@ -89,6 +111,7 @@ beforeAll(async () => {
 
   const backupUrl = await takeBackup();
   await editAfterBackup();
+  await createAccountAfterBackup();
   recordsBeforeRestore = phone.getRecords();
   await restoreBackup(backupUrl);
 
@@ -97,7 +120,7 @@ beforeAll(async () => {
 }, SETUP_TIMEOUT_MS);
 
 afterAll(async () => {
-  for (const device of [phone, tablet]) device?.services.stop();
+  for (const device of [phone, tablet, lostAccountPhone]) device?.services.stop();
   await server?.stop();
   for (const url of databaseUrls) await dropDatabase(url);
 });
@@ -133,5 +156,32 @@ describe('after the server is restored from a backup', () => {
 
   test('no rejection is reported to the user', () => {
     expect(phone.services.sync.getState().rejections).toEqual([]);
+  });
+});
+
+describe('after an account newer than the backup signs in again', () => {
+  let recoveredRecords: RecordSet;
+
+  beforeAll(async () => {
+    await lostAccountPhone.syncOnce();
+    const session = await createDevSession(server.baseUrl, LOST_EMAIL);
+    await lostAccountPhone.services.session.getState().startSession(session);
+    await lostAccountPhone.syncOnce();
+    recoveredRecords = (await pullServerState(server.baseUrl, LOST_EMAIL)).records;
+  });
+
+  test('its synced and queued records return', () => {
+    expect(new Set(recoveredRecords.campaign.keys())).toEqual(new Set([ids.created, ids.queued]));
+  });
+
+  test('its synced and queued settings return under the new user id', () => {
+    const id = lostAccountPhone.services.session.getState().user?.id;
+    expect([...recoveredRecords.settings.values()]).toMatchObject([
+      { id, language: 'en', weddingDate: '2027-10-09' },
+    ]);
+  });
+
+  test('the device equals the server', () => {
+    expect(lostAccountPhone.getRecords()).toEqual(recoveredRecords);
   });
 });

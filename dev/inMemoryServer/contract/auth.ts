@@ -1,3 +1,4 @@
+import { deleteAccount } from '@/lib/api/account';
 import { requestSignInCode, revokeSession, verifySignInCode } from '@/lib/api/auth';
 
 import { createEmailAddress, signInAsNewUser, type ConnectToServer } from './client';
@@ -71,6 +72,12 @@ export function describeAuthContract(connect: ConnectToServer): void {
 
     test('a request without a token gets a 401', async () => {
       await expect(getApi().get('/campaigns')).rejects.toMatchObject({ status: 401, code: 'unauthorized' });
+    });
+
+    test("a deleted account's token gets account_deleted", async () => {
+      const { api } = await signInAsNewUser(connect);
+      await deleteAccount(api);
+      await expect(api.get('/auth/user')).rejects.toMatchObject({ status: 401, code: 'account_deleted' });
     });
 
     test('sign-out revokes the token', async () => {

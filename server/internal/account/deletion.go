@@ -33,7 +33,14 @@ type Deleter struct {
 // Delete revokes the sessions, stops messages and erases the address in one transaction, then enqueues the purge.
 func (d *Deleter) Delete(ctx context.Context, userID uuid.UUID) error {
 	err := d.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Model(&auth.User{ID: userID}).Updates(map[string]any{"email": "", "deleted_at": d.Now()}).Error; err != nil {
+		var user auth.User
+		if err := tx.Unscoped().Take(&user, "id = ?", userID).Error; err != nil {
+			return err
+		}
+		if err := auth.RecordDeletion(tx, user); err != nil {
+			return err
+		}
+		if err := tx.Model(&user).Updates(map[string]any{"email": "", "deleted_at": d.Now()}).Error; err != nil {
 			return err
 		}
 		for _, table := range tablesClearedAtOnce {

@@ -16,8 +16,10 @@ import (
 	"duedam/server/internal/jobs"
 )
 
-// tablesWithoutUserID hold no user id: only hashes that expire within a day, random values, or the schema's state.
-var tablesWithoutUserID = []string{"goose_db_version", "one_time_codes", "rate_counters", "social_nonces", "sync_epoch", "users"}
+// tablesWithoutUserID hold no user id: only hashes, random values, or the schema's state.
+var tablesWithoutUserID = []string{
+	"goose_db_version", "missing_accounts", "one_time_codes", "rate_counters", "social_nonces", "sync_epoch", "users",
+}
 
 func startWithQueue(t *testing.T) (*testserver.Server, *testserver.JobQueue) {
 	t.Helper()
@@ -121,7 +123,18 @@ func TestDeletionRevokesEverySessionBeforeThePurge(t *testing.T) {
 
 	deleteAccount(client)
 
-	otherDevice.Send(http.MethodGet, "/campaigns", nil).RequireError(http.StatusUnauthorized, "unauthorized")
+	otherDevice.Send(http.MethodGet, "/campaigns", nil).RequireError(http.StatusUnauthorized, "account_deleted")
+}
+
+func TestDeletionIsStillReportedAfterThePurge(t *testing.T) {
+	server, queue := startWithQueue(t)
+	server.StartWorker()
+	client := server.SignInNewUser()
+
+	deleteAccount(client)
+	queue.WaitUntilIdle()
+
+	client.Send(http.MethodGet, "/campaigns", nil).RequireError(http.StatusUnauthorized, "account_deleted")
 }
 
 func TestDeletionStopsTheSummaryBeforeThePurge(t *testing.T) {

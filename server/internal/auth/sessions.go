@@ -29,6 +29,12 @@ type Session struct {
 	ExpiresAt time.Time
 }
 
+// tokenClaims names the session in ID and the user in Subject. Email identifies an account lost in a restore.
+type tokenClaims struct {
+	jwt.RegisteredClaims
+	Email string `json:"email"`
+}
+
 // RevocationNotifier is told when one or more sessions of a user were revoked.
 type RevocationNotifier interface {
 	NotifyUser(userID uuid.UUID)
@@ -55,7 +61,10 @@ func (s *Sessions) Start(ctx context.Context, user User) (api.Session, error) {
 		return api.Session{}, fmt.Errorf("create session: %w", err)
 	}
 
-	claims := jwt.RegisteredClaims{ID: session.ID.String(), Subject: user.ID.String(), IssuedAt: jwt.NewNumericDate(now)}
+	claims := tokenClaims{
+		RegisteredClaims: jwt.RegisteredClaims{ID: session.ID.String(), Subject: user.ID.String(), IssuedAt: jwt.NewNumericDate(now)},
+		Email:            user.Email,
+	}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.signingKey)
 	if err != nil {
 		return api.Session{}, fmt.Errorf("sign session token: %w", err)
@@ -63,9 +72,10 @@ func (s *Sessions) Start(ctx context.Context, user User) (api.Session, error) {
 	return api.Session{Token: token, User: user.ToBody()}, nil
 }
 
-// Authenticate returns the live session that token names and renews it, or returns apperror.ErrUnauthorized.
+// Authenticate returns the live session that token names and renews it.
+// The error for a refused token is or wraps apperror.ErrUnauthorized.
 func (s *Sessions) Authenticate(ctx context.Context, token string) (Session, error) {
-	sessionID, err := s.parseSessionID(token)
+	claims, err := s.parseToken(token)
 	if err != nil {
 		return Session{}, apperror.ErrUnauthorized
 	}
@@ -73,9 +83,9 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (Session, err
 	db := s.db.WithContext(ctx)
 	now := s.now()
 	var session Session
-	err = db.Take(&session, "id = ? AND expires_at > ?", sessionID, now).Error
+	err = db.Take(&session, "id = ? AND expires_at > ?", claims.ID, now).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Session{}, apperror.ErrUnauthorized
+		return Session{}, diagnoseMissingSession(db, claims)
 	}
 	if err != nil {
 		return Session{}, fmt.Errorf("find session: %w", err)
@@ -112,12 +122,12 @@ func (s *Sessions) DeleteExpired(ctx context.Context) error {
 	return s.db.WithContext(ctx).Delete(&Session{}, "expires_at <= ?", s.now()).Error
 }
 
-func (s *Sessions) parseSessionID(token string) (uuid.UUID, error) {
-	var claims jwt.RegisteredClaims
+func (s *Sessions) parseToken(token string) (tokenClaims, error) {
+	var claims tokenClaims
 	getKey := func(*jwt.Token) (any, error) { return s.signingKey, nil }
 	_, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
 	if err != nil {
-		return uuid.Nil, err
+		return tokenClaims{}, err
 	}
-	return uuid.Parse(claims.ID)
+	return claims, errors.Join(uuid.Validate(claims.ID), uuid.Validate(claims.Subject))
 }

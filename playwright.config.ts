@@ -19,7 +19,8 @@ export default defineConfig({
     // Far from Seoul, so that any use of the device's zone shows.
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page that was loaded offline needs local-network-access to reach the test server afterwards.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

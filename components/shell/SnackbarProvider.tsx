@@ -5,7 +5,12 @@ import { Snackbar } from 'react-native-paper';
 
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { SnackbarContext, SnackbarVisibilityContext, type ShowSnackbar } from '@/hooks/ui/useSnackbar';
+import {
+  HideSnackbarContext,
+  SnackbarContext,
+  SnackbarVisibilityContext,
+  type ShowSnackbar,
+} from '@/hooks/ui/useSnackbar';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { TYPOGRAPHY } from '@/lib/theme/typography';
 
@@ -45,10 +50,13 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     (message, action) => setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
     [],
   );
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <SnackbarVisibilityContext value={snackbar !== null}>{children}</SnackbarVisibilityContext>
+      <HideSnackbarContext value={hideSnackbar}>
+        <SnackbarVisibilityContext value={snackbar !== null}>{children}</SnackbarVisibilityContext>
+      </HideSnackbarContext>
       {snackbar && (
         <SnackbarLayer
           key={snackbar.id}

@@ -33,3 +33,22 @@ test('a sheet closes when a link opens another screen', async () => {
   await act(async () => router.navigate('/wedding'));
   expect(screen.queryByRole('button', CLOSE_BUTTON)).toBeNull();
 });
+
+describe('a snackbar', () => {
+  const fields = { guideText: '가이드', keywords: ['성수'] };
+
+  it('is hidden when a sheet opens', async () => {
+    await renderWithCampaign(`/campaign/${CAMPAIGN_ID}`, fields);
+    await pressControl('해시태그로 복사');
+    expect(screen.getByText('복사했어요')).toBeOnTheScreen();
+    await pressControl('원문 보기');
+    expect(screen.queryByText('복사했어요')).toBeNull();
+  });
+
+  it('is shown above an open sheet', async () => {
+    await renderWithCampaign(`/campaign/${CAMPAIGN_ID}`, fields);
+    await pressControl('원문 보기');
+    await pressControl('원문 복사');
+    expect(screen.getByText('복사했어요')).toBeOnTheScreen();
+  });
+});

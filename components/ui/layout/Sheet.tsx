@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/ui/usePalette';
+import { useHideSnackbar } from '@/hooks/ui/useSnackbar';
 import { useTranslator } from '@/hooks/ui/useTranslator';
 import { PAGE_PADDING, SPACING } from '@/lib/theme/metrics';
 
@@ -42,7 +43,11 @@ export function Sheet({ title, message, onDismiss, footer, children }: SheetProp
   const { t } = useTranslator();
   const { background } = usePalette();
   const insets = useSafeAreaInsets();
+  const hideSnackbar = useHideSnackbar();
   useDismissOnNavigation(onDismiss);
+  // An earlier snackbar would cover the sheet's content.
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
+
   return (
     <Overlay label={title} placement="flex-end" onDismiss={onDismiss}>
       <Animated.View

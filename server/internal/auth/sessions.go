@@ -108,15 +108,6 @@ func (s *Sessions) Revoke(ctx context.Context, userID, sessionID uuid.UUID) erro
 	return nil
 }
 
-// RevokeAll ends every session of a user.
-func (s *Sessions) RevokeAll(ctx context.Context, userID uuid.UUID) error {
-	if err := s.db.WithContext(ctx).Delete(&Session{}, "user_id = ?", userID).Error; err != nil {
-		return fmt.Errorf("delete sessions: %w", err)
-	}
-	s.notifier.NotifyUser(userID)
-	return nil
-}
-
 // DeleteExpired removes the sessions that went unused for SessionLifetime.
 func (s *Sessions) DeleteExpired(ctx context.Context) error {
 	return s.db.WithContext(ctx).Delete(&Session{}, "expires_at <= ?", s.now()).Error

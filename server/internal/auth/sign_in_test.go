@@ -71,6 +71,7 @@ func TestMalformedAddressIsNamed(t *testing.T) {
 	for _, address := range []string{
 		"", "reviewer", "reviewer@example", "a b@example.com", "Name <a@example.com>", "a@example.com, b@example.com",
 		"a@example.com\r\nBcc: b@example.com", "a@[127.0.0.1]", "a\x00@example.com", strings.Repeat("a", 250) + "@example.com",
+		"\u212Aim@example.com", "kim@ma\u0130l.example.com",
 	} {
 		response := client.Send(http.MethodPost, "/auth/code", object{"email": address})
 		assert.Contains(t, response.RequireError(http.StatusBadRequest, "invalid_request").Fields, "email", "address %q", address)

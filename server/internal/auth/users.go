@@ -8,6 +8,7 @@ import (
 	netmail "net/mail"
 	"strings"
 	"time"
+	"unicode"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -68,13 +69,16 @@ func (u *Users) Get(ctx context.Context, userID uuid.UUID) (User, error) {
 	return user, err
 }
 
-// NormalizeEmail trims and lowercases input, and rejects anything but a bare address with a dotted domain.
+// NormalizeEmail trims and lowercases input, and rejects anything but a bare ASCII address with a dotted domain.
+// Lowercasing maps U+0130 and U+212A to "i" and "k", which would turn one person's verified address into another's.
 func NormalizeEmail(input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
+	trimmed := strings.TrimSpace(input)
+	isASCII := !strings.ContainsFunc(trimmed, func(character rune) bool { return character > unicode.MaxASCII })
+	email := strings.ToLower(trimmed)
 	parsed, err := netmail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
 	isDomainName := strings.Contains(domain, ".") && !strings.HasPrefix(domain, "[")
-	if err != nil || parsed.Address != email || !isDomainName || len(email) > maxEmailLength {
+	if err != nil || parsed.Address != email || !isASCII || !isDomainName || len(email) > maxEmailLength {
 		return "", apperror.NewInvalidField("email", "must be an e-mail address")
 	}
 	return email, nil

@@ -31,6 +31,7 @@ func TestTokenWithAnInvalidClaimIsRefused(t *testing.T) {
 		"unverified address":       {jwt.MapClaims{"email_verified": false}, "email_not_verified"},
 		"unverified, as a string":  {jwt.MapClaims{"email_verified": "false"}, "email_not_verified"},
 		"no email_verified claim":  {jwt.MapClaims{"email_verified": nil}, "email_not_verified"},
+		"lookalike address":        {jwt.MapClaims{"email": "\u212Aim@example.com"}, "email_not_verified"},
 		"no address":               {jwt.MapClaims{"email": nil}, "email_not_verified"},
 	} {
 		response := f.signInWithClaims(testCase.claims)

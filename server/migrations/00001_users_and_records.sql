@@ -41,6 +41,7 @@ INSERT INTO sync_epoch DEFAULT VALUES;
 
 -- Records are merged field by field and always read whole, so all entities share one table and one
 -- revision index. openapi.yaml defines the fields; json (not jsonb) is sent to clients without conversion.
+-- toast_tuple_target compresses only a row that exceeds a page; the default, 2 kB, includes most rows with a guide text.
 CREATE TABLE records (
     user_id          uuid NOT NULL,
     entity           text COLLATE "C" NOT NULL,
@@ -52,8 +53,10 @@ CREATE TABLE records (
     reference_id     uuid,
     fields           json NOT NULL,
     field_updated_at json NOT NULL,
+    -- A copy of an open campaign's title, status, platforms and dates, for the morning summary.
+    open_schedule    json,
     PRIMARY KEY (user_id, entity, id)
-);
+) WITH (toast_tuple_target = 8160);
 CREATE UNIQUE INDEX records_revision_idx ON records (user_id, revision);
 CREATE INDEX records_reference_id_idx ON records (user_id, reference_id) WHERE reference_id IS NOT NULL;
 

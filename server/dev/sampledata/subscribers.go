@@ -19,8 +19,8 @@ func CloneAsSubscribers(ctx context.Context, db *gorm.DB, templateUserID uuid.UU
 			SELECT clones.id, clones.id || '@duedam.test', timezone, revision, created_at
 			FROM clones, users WHERE users.id = @templateUserID
 		), inserted_records AS (
-			INSERT INTO records (user_id, entity, id, revision, updated_at, is_deleted, reference_id, fields, field_updated_at)
-			SELECT clones.id, entity, records.id, revision, updated_at, is_deleted, reference_id, fields, field_updated_at
+			INSERT INTO records (user_id, entity, id, revision, updated_at, is_deleted, reference_id, fields, field_updated_at, open_schedule)
+			SELECT clones.id, entity, records.id, revision, updated_at, is_deleted, reference_id, fields, field_updated_at, open_schedule
 			FROM clones, records WHERE records.user_id = @templateUserID
 		)
 		INSERT INTO summary_subscriptions (user_id, phone, is_opted_in, consented_at)

@@ -28,7 +28,7 @@ func (recordRow) TableName() string {
 }
 
 func (r recordRow) toRecord() (*record, error) {
-	decoded := &record{recordKey: recordKey{r.Entity, r.ID}, updatedAt: newTimestamp(r.UpdatedAt), isDeleted: r.IsDeleted}
+	decoded := &record{recordKey: recordKey{r.Entity, r.ID}, updatedAt: newTimestamp(r.UpdatedAt), isDeleted: r.IsDeleted, isStored: true}
 	err := errors.Join(
 		fastjson.Codec.Unmarshal(r.Fields, &decoded.fields),
 		fastjson.Codec.Unmarshal(r.FieldUpdatedAt, &decoded.fieldUpdatedAt),

@@ -35,8 +35,13 @@ func loadReceipts(tx *gorm.DB, userID uuid.UUID, mutations []api.Mutation) (rece
 		MutationID string
 		Result     api.MutationResult `gorm:"serializer:json"`
 	}
-	err := tx.Table("mutation_receipts").
-		Where("user_id = ? AND mutation_id = ANY(?::text[])", userID, database.NewArray(mutationIDs)).Find(&rows).Error
+	// OFFSET 0 forces one index lookup per id, as in queryRelatedRows.
+	err := tx.Raw(`
+		SELECT found.* FROM unnest(?::text[]) AS requested (mutation_id), LATERAL (
+			SELECT mutation_id, result FROM mutation_receipts
+			WHERE user_id = ? AND mutation_id = requested.mutation_id OFFSET 0) AS found`,
+		database.NewArray(mutationIDs), userID,
+	).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load mutation receipts: %w", err)
 	}

@@ -42,7 +42,9 @@ type record struct {
 	recordKey
 	updatedAt timestamp
 	isDeleted bool
-	fields    Fields
+	// isStored is false for a record that the current request creates.
+	isStored bool
+	fields   Fields
 	// fieldUpdatedAt holds formatted timestamps, which sort chronologically. Defaults and derived values have no
 	// entry, so they read as "", which sorts before every timestamp.
 	fieldUpdatedAt map[string]string

@@ -30,8 +30,9 @@ type Service struct {
 type userTransaction struct {
 	tx     *gorm.DB
 	userID uuid.UUID
-	// newest is advanced by Service.write.
-	newest cursor
+	// newest is advanced by Service.write, by one revision for each of savedChanges.
+	newest       cursor
+	savedChanges []api.Change
 }
 
 // NewService returns a record service on db.
@@ -83,7 +84,8 @@ func (s *Service) write(transaction *userTransaction, mutations []api.Mutation, 
 
 	merge(set)
 
-	newRevision, err := saveChangedRecords(transaction.tx, set, transaction.newest.Revision)
-	transaction.newest.Revision = newRevision
+	changes, err := saveChangedRecords(transaction.tx, set, transaction.newest.Revision)
+	transaction.savedChanges = changes
+	transaction.newest.Revision += int64(len(changes))
 	return err
 }

@@ -3,18 +3,10 @@ package records
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
 	"duedam/server/internal/api"
-)
-
-const (
-	// MaxPageSize is the most records in one response.
-	MaxPageSize = 1000
-	// maxPageBytes ends a page early when its records hold long texts.
-	maxPageBytes = 4 << 20
 )
 
 // Sync applies the request's mutations in order and returns one page of the changes after its cursor.
@@ -42,12 +34,12 @@ func (s *Service) Sync(ctx context.Context, userID uuid.UUID, request api.SyncRe
 			}
 		}
 
-		pageEnd := cursor{Epoch: transaction.newest.Epoch, Revision: clientRevision}
-		if pageEnd != transaction.newest {
-			if response.Changes, pageEnd.Revision, err = pullChanges(transaction, clientRevision); err != nil {
-				return fmt.Errorf("read changes: %w", err)
-			}
+		page, err := pullChanges(transaction, clientRevision)
+		if err != nil {
+			return fmt.Errorf("read changes: %w", err)
 		}
+		pageEnd := cursor{Epoch: transaction.newest.Epoch, Revision: page.lastRevision}
+		response.Changes = append(response.Changes, page.changes...)
 		response.Cursor, response.HasMore = pageEnd.String(), pageEnd != transaction.newest
 		return nil
 	})
@@ -79,34 +71,4 @@ func (s *Service) pushMutations(transaction *userTransaction, mutations []api.Mu
 		return nil, err
 	}
 	return results, saveReceipts(transaction.tx, transaction.userID, newReceipts, now)
-}
-
-// pullChanges returns one page of the records changed after afterRevision, and the revision at which it ends.
-func pullChanges(transaction *userTransaction, afterRevision int64) ([]api.Change, int64, error) {
-	rows, err := transaction.tx.Model(&recordRow{}).
-		Select("revision, entity, id, updated_at, is_deleted, fields, field_updated_at").
-		Where("user_id = ? AND revision > ?", transaction.userID, afterRevision).
-		Order("revision").Limit(MaxPageSize).Rows()
-	if err != nil {
-		return nil, 0, err
-	}
-	defer rows.Close()
-
-	changes, lastRevision, pageBytes := []api.Change{}, afterRevision, 0
-	for len(changes) < MaxPageSize && pageBytes < maxPageBytes {
-		if !rows.Next() {
-			return changes, transaction.newest.Revision, rows.Err()
-		}
-		var change api.Change
-		var updatedAt time.Time
-		err := rows.Scan(&lastRevision, &change.Entity, &change.ID, &updatedAt, &change.Deleted,
-			(*[]byte)(&change.Fields), (*[]byte)(&change.FieldUpdatedAt))
-		if err != nil {
-			return nil, 0, err
-		}
-		change.UpdatedAt = newTimestamp(updatedAt).String()
-		changes = append(changes, change)
-		pageBytes += len(change.Fields) + len(change.FieldUpdatedAt)
-	}
-	return changes, lastRevision, nil
 }

@@ -185,6 +185,39 @@ func TestPullIsPagedByBytes(t *testing.T) {
 	assert.Len(t, secondPage.Changes, 100-len(firstPage.Changes))
 }
 
+func TestPushReturnsTheSameChangesAsALaterPull(t *testing.T) {
+	client := testserver.Start(t).SignInNewUser()
+	existingID := client.CreateRecord(api.EntityCampaign, object{"title": "cafe"})
+	cursor := client.Sync("").Cursor
+
+	pushed := client.Sync(cursor,
+		newCampaignUpsert(object{"title": "<성수> 카페", "status": "published", "fee": 50_000}),
+		testserver.NewDelete(api.EntityCampaign, existingID))
+	pulled := client.Sync(cursor)
+
+	require.Len(t, pulled.Changes, 3)
+	assert.Equal(t, pulled.Changes, pushed.Changes)
+	assert.Equal(t, pulled.Cursor, pushed.Cursor)
+}
+
+func TestChangesOfOnePushArePaged(t *testing.T) {
+	client := testserver.Start(t).SignInNewUser()
+	categoryID := client.CreateRecord(api.EntityWeddingCategory, object{"name": "hall"})
+	items := make([]api.Mutation, records.MaxPageSize)
+	for index := range items {
+		items[index] = testserver.NewUpsert(api.EntityWeddingItem, uuid.New(), object{"categoryId": categoryID, "title": "tour"})
+	}
+	pushInBatches(client, items, 500)
+	cursor := client.Sync(client.Sync("").Cursor).Cursor
+
+	firstPage := client.Sync(cursor, testserver.NewDelete(api.EntityWeddingCategory, categoryID))
+	secondPage := client.Sync(firstPage.Cursor)
+
+	assert.Len(t, firstPage.Changes, records.MaxPageSize)
+	assert.True(t, firstPage.HasMore)
+	assert.Len(t, secondPage.Changes, 1)
+}
+
 func TestConcurrentEditsOfOneRecordAllSurvive(t *testing.T) {
 	client := testserver.Start(t).SignInNewUser()
 	id := client.CreateRecord(api.EntityCampaign, object{"title": "cafe"})

@@ -2,43 +2,66 @@ package summary
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"duedam/server/internal/database"
+	"duedam/server/internal/fastjson"
 )
 
-// openCampaignsQuery leaves out notes and guide texts, which are most of a campaign's size.
+// openCampaignsQuery returns one row per user, with the open campaigns by id and an array of their platform posts.
+// The scalar subqueries force index lookups, whatever the planner assumes of a user's size.
 const openCampaignsQuery = `
-	SELECT record.user_id, to_json(campaign) AS campaign, (
-		SELECT json_agg(post.fields) FROM records AS post
-		WHERE post.user_id = record.user_id AND post.reference_id = record.id
-			AND post.entity = 'platformPost' AND NOT post.is_deleted
+	SELECT requested.user_id, (
+		SELECT coalesce(json_object_agg(id, open_schedule), '{}') FROM records
+		WHERE user_id = requested.user_id AND entity = 'campaign' AND open_schedule IS NOT NULL
+	) AS campaigns, (
+		SELECT coalesce(json_agg(post.fields), '[]') FROM records AS post
+		WHERE post.user_id = requested.user_id AND post.entity = 'platformPost' AND (
+			SELECT open_schedule IS NOT NULL FROM records WHERE user_id = post.user_id AND entity = 'campaign' AND id = post.reference_id)
 	) AS platform_posts
-	FROM records AS record, json_to_record(record.fields) AS campaign (
-		title text, status text, platforms json, "otherPlatformName" text,
-		"visitAt" text, "visitAllDay" boolean, deadline text
-	)
-	WHERE record.user_id = ANY(?) AND record.entity = 'campaign' AND NOT record.is_deleted AND campaign.status IN ?`
+	FROM unnest(?::uuid[]) AS requested (user_id)`
+
+type openCampaignsRow struct {
+	UserID        uuid.UUID
+	Campaigns     []byte
+	PlatformPosts []byte
+}
 
 // loadOpenCampaigns returns the campaigns that can have an open event, by user id.
 func loadOpenCampaigns(ctx context.Context, db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID][]*campaign, error) {
-	var rows []struct {
-		UserID        uuid.UUID
-		Campaign      *campaign      `gorm:"serializer:json"`
-		PlatformPosts []platformPost `gorm:"serializer:json"`
-	}
-	err := db.WithContext(ctx).Raw(openCampaignsQuery, database.NewArray(userIDs), statusesBeforePublished).Scan(&rows).Error
+	var rows []openCampaignsRow
+	err := db.WithContext(ctx).Raw(openCampaignsQuery, database.NewArray(userIDs)).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load open campaigns: %w", err)
 	}
 
-	campaignsByUserID := make(map[uuid.UUID][]*campaign, len(userIDs))
+	campaignsByUserID := make(map[uuid.UUID][]*campaign, len(rows))
 	for _, row := range rows {
-		row.Campaign.PlatformPosts = row.PlatformPosts
-		campaignsByUserID[row.UserID] = append(campaignsByUserID[row.UserID], row.Campaign)
+		if campaignsByUserID[row.UserID], err = row.decodeCampaigns(); err != nil {
+			return nil, fmt.Errorf("decode open campaigns: %w", err)
+		}
 	}
 	return campaignsByUserID, nil
+}
+
+func (r openCampaignsRow) decodeCampaigns() ([]*campaign, error) {
+	var campaignsByID map[string]*campaign
+	var posts []struct {
+		platformPost
+		CampaignID string
+	}
+	if err := errors.Join(fastjson.Codec.Unmarshal(r.Campaigns, &campaignsByID), fastjson.Codec.Unmarshal(r.PlatformPosts, &posts)); err != nil {
+		return nil, err
+	}
+	for _, post := range posts {
+		parent := campaignsByID[post.CampaignID]
+		parent.PlatformPosts = append(parent.PlatformPosts, post.platformPost)
+	}
+	return slices.Collect(maps.Values(campaignsByID)), nil
 }

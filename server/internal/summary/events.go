@@ -19,14 +19,14 @@ var (
 
 // campaign holds the fields that events depend on. Dates are yyyy-mm-dd, or empty when unset.
 type campaign struct {
-	Title             string
-	Status            string
-	Platforms         []string
-	OtherPlatformName string
-	VisitAt           *time.Time
-	VisitAllDay       bool
-	Deadline          string
-	PlatformPosts     []platformPost
+	Title             string         `json:"title"`
+	Status            string         `json:"status"`
+	Platforms         []string       `json:"platforms"`
+	OtherPlatformName string         `json:"otherPlatformName"`
+	VisitAt           *time.Time     `json:"visitAt"`
+	VisitAllDay       bool           `json:"visitAllDay"`
+	Deadline          string         `json:"deadline"`
+	PlatformPosts     []platformPost `json:"platformPosts"`
 }
 
 type platformPost struct {

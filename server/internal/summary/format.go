@@ -17,6 +17,8 @@ const (
 	// maxMessageLength is the AlimTalk limit. It is counted in UTF-16 code units, the stricter way.
 	maxMessageLength = 1000
 	maxNameLength    = 40
+	// maxLineCount is how many of the shortest line, a bullet and a line break, fit in a message.
+	maxLineCount = maxMessageLength / 3
 )
 
 type section struct {
@@ -34,7 +36,7 @@ func (w wording) listSections(content digest) []section {
 
 // formatMessage lists as many events as fit in maxMessageLength. Headings, counts and links are never dropped.
 func (w wording) formatMessage(content digest, landingURL string) string {
-	lineCount := sort.Search(content.countListedEvents(), func(lineCount int) bool {
+	lineCount := sort.Search(min(content.countListedEvents(), maxLineCount), func(lineCount int) bool {
 		textWithNextLine := w.formatTruncatedMessage(content, landingURL, lineCount+1)
 		return len(utf16.Encode([]rune(textWithNextLine))) > maxMessageLength
 	})
@@ -127,7 +129,7 @@ func formatName(name string) string {
 }
 
 func countDaysSince(date string, day time.Time) int {
-	// date comes from a date column, so it always parses.
+	// date was validated when it was saved, so it always parses.
 	midnight, _ := time.ParseInLocation(time.DateOnly, date, seoul.Location)
 	return int(day.Sub(midnight) / (24 * time.Hour))
 }

@@ -100,6 +100,33 @@ func TestDeletedCampaignIsLeftOut(t *testing.T) {
 	assert.NotContains(t, getOnlyMessageText(t, server), "마감")
 }
 
+func TestSummaryFollowsEditsOfACampaign(t *testing.T) {
+	server, client := startWithSubscriber(t)
+	campaignID := client.CreateRecord(api.EntityCampaign, testserver.Object{"title": "릴스", "status": "cancelled"})
+	client.Send(http.MethodPut, "/campaigns/"+campaignID.String(), testserver.Object{
+		"status": "selected", "platforms": []string{"other"}, "otherPlatformName": "틱톡", "deadline": "2027-06-14",
+		"visitAt": "2027-06-15T00:00:00+09:00", "visitAllDay": true,
+	}).RequireStatus(http.StatusOK)
+
+	runSummary(server, morning)
+
+	text := getOnlyMessageText(t, server)
+	assert.Contains(t, text, "· 릴스\n")
+	assert.Contains(t, text, "· 릴스 (틱톡, D+1)\n")
+}
+
+func TestPostOfAPublishedCampaignIsLeftOut(t *testing.T) {
+	server, client := startWithSubscriber(t)
+	campaignID := client.CreateRecord(api.EntityCampaign, testserver.Object{"title": "릴스", "platforms": []string{"blog"}})
+	client.Sync("", testserver.NewUpsert(api.EntityPlatformPost, records.GetPlatformPostID(campaignID, "blog"),
+		testserver.Object{"campaignId": campaignID, "platform": "blog", "deadline": "2027-06-15"}))
+	client.Send(http.MethodPut, "/campaigns/"+campaignID.String(), testserver.Object{"status": "published"}).RequireStatus(http.StatusOK)
+
+	runSummary(server, morning)
+
+	assert.NotContains(t, getOnlyMessageText(t, server), "릴스")
+}
+
 func TestLanguageSettingOverridesTheDeviceLanguage(t *testing.T) {
 	server, client := startWithSubscriber(t)
 	client.Sync("", testserver.NewUpsert(api.EntitySettings, client.User.ID, testserver.Object{"language": "en"}))

@@ -10,7 +10,7 @@ const campaign = buildCampaign({ title: `'; DROP TABLE records; -- "카페" 🍰
 let database: LocalDatabase;
 
 function toChange(record: Campaign): RecordChange {
-  return { entity: 'campaign', id: record.id, record, fieldTimestamps: { title: 7 } };
+  return { entity: 'campaign', id: record.id, record, fieldTimestampsJson: '{"title":7}' };
 }
 
 function writeChanges(changes: RecordChange[], isComplete = false): void {

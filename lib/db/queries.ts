@@ -26,7 +26,11 @@ export function readCursor(database: LocalDatabase): string | null {
 export function readRecordState(database: LocalDatabase): RecordState {
   const state = createEmptyRecordState();
   const recordRows = database
-    .select({ entity: records.entity, record: records.record, fieldTimestamps: records.fieldTimestamps })
+    .select({
+      entity: records.entity,
+      record: records.record,
+      fieldTimestampsJson: records.fieldTimestampsJson,
+    })
     .from(records)
     .values() as [Entity, string, string][];
   for (const [entity, recordJson, fieldTimestampsJson] of recordRows) {
@@ -51,11 +55,11 @@ function writeChanges(database: LocalDatabase, changes: readonly RecordChange[])
     .values({
       ...key,
       record: sql.placeholder('record'),
-      fieldTimestamps: sql.placeholder('fieldTimestamps'),
+      fieldTimestampsJson: sql.placeholder('fieldTimestampsJson'),
     })
     .onConflictDoUpdate({
       target: [records.entity, records.id],
-      set: { record: sql`excluded.record`, fieldTimestamps: sql`excluded.field_timestamps` },
+      set: { record: sql`excluded.record`, fieldTimestampsJson: sql`excluded.field_timestamps` },
     })
     .prepare();
   const deleteRecord = database

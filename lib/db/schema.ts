@@ -1,7 +1,6 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Entity, EntityRecord } from '@/lib/domain/records';
-import type { FieldTimestamps } from '@/lib/domain/reducer/recordState';
 
 /** Live records as the server last reported them. They are read once at launch, so fields need no columns. */
 export const records = sqliteTable(
@@ -10,7 +9,7 @@ export const records = sqliteTable(
     entity: text('entity').$type<Entity>().notNull(),
     id: text('id').notNull(),
     record: text('record', { mode: 'json' }).$type<EntityRecord<Entity>>().notNull(),
-    fieldTimestamps: text('field_timestamps', { mode: 'json' }).$type<FieldTimestamps>().notNull(),
+    fieldTimestampsJson: text('field_timestamps').notNull(),
   },
   (table) => [primaryKey({ columns: [table.entity, table.id] })],
 );

@@ -23,9 +23,18 @@ export function formatFieldTimestamps(timestamps: FieldTimestamps): Record<strin
   return Object.fromEntries(Object.entries(timestamps).map(([name, time]) => [name, formatTimestamp(time)]));
 }
 
+/** Fields that were saved together share an instant, so a repeated one is not parsed again. */
 function parseFieldTimestamps(instants: Record<string, string>): FieldTimestamps {
   const timestamps: Record<string, number> = {};
-  for (const name in instants) timestamps[name] = Date.parse(instants[name] ?? '');
+  let instant = '';
+  let epochMs = NaN;
+  for (const name in instants) {
+    if (instants[name] !== instant) {
+      instant = instants[name] ?? '';
+      epochMs = Date.parse(instant);
+    }
+    timestamps[name] = epochMs;
+  }
   return timestamps;
 }
 
@@ -38,7 +47,12 @@ export function fromWireChange(change: WireChange): RecordChange {
   const updatedAt = Date.parse(change.updatedAt);
   if (change.deleted) return { entity, id, record: null, deletedAt: updatedAt };
   const record = { ...change.fields, id, updatedAt } as EntityRecord<Entity>;
-  return { entity, id, record, fieldTimestamps: parseFieldTimestamps(change.fieldUpdatedAt) };
+  return {
+    entity,
+    id,
+    record,
+    fieldTimestampsJson: JSON.stringify(parseFieldTimestamps(change.fieldUpdatedAt)),
+  };
 }
 
 /** Lists the mutations that bring `state` back to a restored server: records parents first, then tombstones. */

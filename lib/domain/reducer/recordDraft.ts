@@ -74,8 +74,12 @@ export class RecordDraft {
   }
 
   putChange(change: RecordChange): void {
-    if (change.record === null) this.putTombstone(change.entity, change.id, change.deletedAt);
-    else this.putRecord(change.entity, change.record, change.fieldTimestamps);
+    if (change.record === null) {
+      this.putTombstone(change.entity, change.id, change.deletedAt);
+    } else {
+      this.putRecord(change.entity, change.record);
+      this.getWritableMap('fieldTimestampsJson', change.entity).set(change.id, change.fieldTimestampsJson);
+    }
   }
 
   /** Returns the current state. Later writes to the draft do not affect it. */

@@ -28,7 +28,7 @@ export interface RecordState {
 
 /** A record's complete state, as the server reports it and the local database stores it. */
 export type RecordChange =
-  | { entity: Entity; id: string; record: EntityRecord<Entity>; fieldTimestamps: FieldTimestamps }
+  | { entity: Entity; id: string; record: EntityRecord<Entity>; fieldTimestampsJson: string }
   | { entity: Entity; id: string; record: null; deletedAt: number };
 
 interface MutableRecordState {

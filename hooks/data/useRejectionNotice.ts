@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useTranslator } from '@/hooks/ui/useTranslator';
@@ -9,12 +9,13 @@ import { useSyncState } from './useSyncState';
 
 const MAX_LISTED_REJECTIONS = 5;
 
-/** Tells the user which queued edits the server rejected. */
+/** Tells the user which queued edits the server rejected. They stay stored until the notice is closed. */
 export function useRejectionNotice(): void {
   const { t } = useTranslator();
   const confirm = useConfirm();
   const rejections = useSyncState((sync) => sync.rejections);
   const dismissRejections = useSyncState((sync) => sync.dismissRejections);
+  const isShowing = useRef(false);
 
   const showNotice = useEffectEvent(async () => {
     const lines = rejections
@@ -22,16 +23,18 @@ export function useRejectionNotice(): void {
       .map(({ title, code }) => joinDetails(title, t(getRejectionMessageKey(code))));
     if (rejections.length > lines.length)
       lines.push(t('sync.rejectedMore', { count: rejections.length - lines.length }));
-    dismissRejections();
+    isShowing.current = true;
     await confirm({
       title: t('sync.rejectedTitle'),
       message: lines.join('\n'),
       confirmLabel: t('common.confirm'),
       cancelLabel: null,
     });
+    isShowing.current = false;
+    dismissRejections(rejections);
   });
 
   useEffect(() => {
-    if (rejections.length > 0) void showNotice();
+    if (rejections.length > 0 && !isShowing.current) void showNotice();
   }, [rejections]);
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Edit, Entity, RecordSet } from '@/lib/domain/records';
+import type { Edit, RecordSet } from '@/lib/domain/records';
 import { ENTITIES, EMPTY_RECORD_STATE, type RecordState } from '@/lib/domain/reducer/recordState';
 import type { ReplicaState } from '@/lib/sync/replica';
 
@@ -10,7 +10,6 @@ export interface RecordsState {
   tombstones: RecordState['tombstones'];
   /** True when there is local data or the first pull has finished. */
   hasLoaded: boolean;
-  isDeleted(entity: Entity, id: string): boolean;
   /** Saves one user action. Rejects, changing nothing, if an edit cannot apply or the queue write fails. */
   saveEdits(edits: readonly Edit[]): Promise<void>;
 }
@@ -18,11 +17,10 @@ export interface RecordsState {
 export type RecordsStore = StoreApi<RecordsState>;
 
 export function createRecordsStore(saveEdits: RecordsState['saveEdits']): RecordsStore {
-  return createStore<RecordsState>((_, getState) => ({
+  return createStore<RecordsState>(() => ({
     records: EMPTY_RECORD_STATE.records,
     tombstones: EMPTY_RECORD_STATE.tombstones,
     hasLoaded: false,
-    isDeleted: (entity, id) => getState().tombstones[entity].has(id),
     saveEdits,
   }));
 }

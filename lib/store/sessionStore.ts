@@ -20,7 +20,6 @@ export interface SessionState {
   isAccountLost: boolean;
   /** Clears the local data first when it belongs to another user. */
   startSession(session: Session): Promise<void>;
-  updateUser(user: User): Promise<void>;
   /** Revokes the session on the server if it is reachable, then clears the local data. */
   signOut(): Promise<void>;
   /** Clears the local data without contacting the server. */
@@ -59,7 +58,6 @@ export function createSessionController(options: SessionOptions): SessionControl
     isExpired: false,
     isAccountLost: false,
     startSession: (session) => runExclusive(() => startSession(session)),
-    updateUser: (user) => runExclusive(() => updateUser(user)),
     clearLocalSession: () => runExclusive(clearLocalSession),
     async signOut() {
       await options.endRemoteSession();
@@ -80,12 +78,6 @@ export function createSessionController(options: SessionOptions): SessionControl
     if (store.getState().isAccountLost) await storage.removeItem(ACCOUNT_LOST_KEY);
     await tokenStore.writeToken(token);
     store.setState({ status: 'signedIn', user, token, isExpired: false, isAccountLost: false });
-  }
-
-  async function updateUser(user: User): Promise<void> {
-    if (store.getState().user?.id !== user.id) return;
-    await storage.setItem(OWNER_KEY, JSON.stringify(user));
-    store.setState({ user });
   }
 
   async function restoreSession(): Promise<void> {

@@ -61,7 +61,7 @@ test('a stale delete brings the record back', async () => {
   saveOnOtherDevice(editCampaign({ fee: 2 }));
   await reconnectAndSync();
   expect(device.getRecords().campaign.has(campaign.id)).toBe(true);
-  expect(device.services.records.getState().isDeleted('campaign', campaign.id)).toBe(false);
+  expect(device.services.records.getState().tombstones.campaign.has(campaign.id)).toBe(false);
 });
 
 test('after a lost response the same mutation id is sent again', async () => {
@@ -155,7 +155,7 @@ describe('a rejected mutation', () => {
 
   test('stays dismissed after a relaunch', async () => {
     await reconnectAndSync();
-    getSyncState().dismissRejections();
+    getSyncState().dismissRejections(getSyncState().rejections);
     await device.relaunchApp();
     expect(getSyncState().rejections).toEqual([]);
   });

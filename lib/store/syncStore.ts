@@ -17,7 +17,7 @@ export interface SyncState {
   /** True when the last sync failed. It is retried with backoff. */
   hasFailed: boolean;
   rejections: readonly Rejection[];
-  dismissRejections(): void;
+  dismissRejections(dismissed: readonly Rejection[]): void;
   /** Never rejects: read `hasFailed` afterwards. Does nothing while offline or signed out. */
   syncNow(): Promise<void>;
 }
@@ -33,16 +33,18 @@ export function createSyncStore(
   getUserId: () => string | undefined,
 ): { store: SyncStore; scheduler: SyncScheduler } {
   const scheduler = new SyncScheduler(runSync, (progress) => store.setState(progress));
-  const store = createStore<SyncState>((setState) => ({
+  const store = createStore<SyncState>((setState, getState) => ({
     ...INITIAL_USER_SYNC_STATE,
     isOnline: true,
     isSyncing: false,
     pendingCount: 0,
     syncNow: () => scheduler.requestSync(),
-    dismissRejections() {
-      setState({ rejections: [] });
+    dismissRejections(dismissed) {
+      const dismissedIds = new Set(dismissed.map(({ mutationId }) => mutationId));
+      const rejections = getState().rejections.filter(({ mutationId }) => !dismissedIds.has(mutationId));
+      setState({ rejections });
       // If the write fails, the notice only reappears at the next launch.
-      writeRejections(storage, []).catch(() => undefined);
+      writeRejections(storage, rejections).catch(() => undefined);
     },
   }));
 

@@ -1,6 +1,8 @@
 import type { KeyValueStorage } from '@/lib/dependencies';
 import type { Mutation } from '@/lib/domain/reducer/mutations';
 
+import { parseStoredArray } from './storedArray';
+
 const KEY_PREFIX = 'user:queue:';
 /** Zero-padding makes the keys' lexical order their chronological order. */
 const SEQUENCE_DIGIT_COUNT = 12;
@@ -13,22 +15,12 @@ export interface QueuedAction {
   mutations: readonly QueuedMutation[];
 }
 
-function parseMutations(json: string | null): QueuedMutation[] {
-  try {
-    const value: unknown = JSON.parse(json ?? '[]');
-    return Array.isArray(value) ? value : [];
-  } catch {
-    // A corrupt entry cannot be recovered, and must not block the launch or the entries after it.
-    return [];
-  }
-}
-
 /** Returns the stored actions, oldest first. */
 export async function readQueue(storage: KeyValueStorage): Promise<QueuedAction[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX)).sort();
   if (keys.length === 0) return [];
   const jsonByKey = new Map(await storage.multiGet(keys));
-  return keys.map((key) => ({ key, mutations: parseMutations(jsonByKey.get(key) ?? null) }));
+  return keys.map((key) => ({ key, mutations: parseStoredArray(jsonByKey.get(key) ?? null) }));
 }
 
 /** Stores `mutations` as the action that follows `queue`. */

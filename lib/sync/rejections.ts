@@ -4,6 +4,7 @@ import type { Entity, RecordSet } from '@/lib/domain/records';
 
 import { listQueuedMutations, type QueuedMutation } from './mutationQueue';
 import type { ReplicaState } from './replica';
+import { parseStoredArray } from './storedArray';
 
 const STORAGE_KEY = 'user:rejections';
 
@@ -44,7 +45,7 @@ export function listRejections(
 }
 
 export async function readRejections(storage: KeyValueStorage): Promise<Rejection[]> {
-  return JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]');
+  return parseStoredArray(await storage.getItem(STORAGE_KEY));
 }
 
 export async function writeRejections(

@@ -50,7 +50,7 @@ export function StateMessage({ tiles, title, message, children }: StateMessagePr
   return (
     <View style={styles.container}>
       <TileIllustration tiles={tiles} />
-      <Text role="heading" variant={tiles.length > 1 ? 'title' : 'heading'} align="center">
+      <Text role="heading" aria-level={1} variant={tiles.length > 1 ? 'title' : 'heading'} align="center">
         {title}
       </Text>
       {!!message && (

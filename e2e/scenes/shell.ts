@@ -13,7 +13,11 @@ export const scenes: Scenes = {
     await app.getText(app.t('signIn.sessionExpired')).waitFor();
   },
   async storageUnavailable(app) {
-    await app.page.route('**/*.wasm', (route) => route.abort());
+    await app.page.addInitScript(() => {
+      indexedDB.open = () => {
+        throw new Error('IndexedDB is unavailable');
+      };
+    });
     await app.launch();
   },
 };

@@ -1,6 +1,9 @@
 package rules
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 type amountRole int
 
@@ -39,7 +42,7 @@ const (
 
 var (
 	// goodsSuffixes directly follow an amount that is the price of goods, whatever label precedes it.
-	goodsSuffixes = []string{"상당", "짜리", "어치", "권", "대 ", "한도", "이용권", "식사권", "상품권", "worth", "voucher", "gift", "credit", "value", "store credit"}
+	goodsSuffixes = []string{"상당", "짜리", "어치", "권", "대 ", "한도", "이용권", "식사권", "상품권", "면제", "per night", "a night", "(waived", "worth", "voucher", "gift", "credit", "value", "store credit"}
 	// unrelatedSuffixes and unrelatedPrefixes mark a threshold, a discount or the amount left after tax.
 	unrelatedSuffixes = []string{"이상", "초과", "할인", "쿠폰", "포인트", "적립", "off", "coupon", "after tax", "after withholding", "net of", "in points"}
 	unrelatedPrefixes = []string{"공제 후", "제외 후", "제외한", "공제한", "떼고", "제하고", "떼면", "빼고", "세후", "net", "$"}
@@ -75,7 +78,7 @@ func getAmountLabelCost(t *term, amount *amountToken) (int, bool) {
 	case t.cues.has(cueAnyCash) && t.start < amount.start:
 		// A fee label reaches further than others: "원고료는 제품 제공과 별도로 5만원".
 		return -1, true
-	case t.cues.has(strongAmountCues):
+	case t.cues.has(strongAmountCues), t.cues.has(cuePayment) && t.start >= amount.end && t.start-amount.end <= 1:
 		return 0, true
 	case t.cues.has(weakAmountCues):
 		return costWeakCue, true
@@ -98,12 +101,17 @@ func (d *document) interpretAmount(amount *amountToken, match labelMatch) labell
 	isAgreed := amount.isReplacement || amount.sentence.cues.has(cueAgreement)
 
 	switch {
-	case after.isBefore(goodsSuffixes...):
+	case after.isBefore(goodsSuffixes...), before.isAfter("usual", "normally", "regular", "worth"):
 		labelled.role = amountGoods
 	case after.isBefore("현금", "cash", "in cash") && !cues.has(cueAnyCash|cueOtherAmount):
 		labelled.role = amountAllowance
 	case cues.has(cueAllowance) && after.isBefore("포함", "included"):
+	case cues.has(cueAllowance) && match.term.end <= amount.start && (&cursor{d.text, match.term.end}).isBefore("포함", "included"):
+		// "교통비 포함 7만원" is the whole fee.
+		labelled.role, labelled.isInferred = amountFee, true
 	case after.isBefore(unrelatedSuffixes...), before.isAfter(unrelatedPrefixes...), cues.has(cueOtherAmount):
+	case d.isStandaloneFee(amount, match):
+		labelled.role, labelled.isInferred = amountFee, true
 	case !amount.hasCurrency && (match.term == nil || match.cost > maxBareAmountCost) && (!isAgreed || !d.cues.has(cueAnyCash|cueSponsorship)):
 	case cues.has(cueManuscriptFee):
 		labelled.role = amountManuscriptFee
@@ -113,7 +121,11 @@ func (d *document) interpretAmount(amount *amountToken, match labelMatch) labell
 		labelled.role = amountFee
 	case before.isAfter("plus", "+") && match.cost > maxAdjacentCost && d.cues.has(cueSponsorship):
 		labelled.role, labelled.isInferred = amountFee, true
-	case cues.has(cueGoods), isPriceNote(before, after):
+	case after.isBefore("에 ") && getClauseCues(&amount.value).has(cueAnyPlatform):
+		// "12만원에 피드 1건"
+		labelled.role, labelled.isInferred = amountFee, true
+	case cues.has(cueGoods), isPriceNote(before, after),
+		match.term != nil && match.term.sentence != amount.sentence && amount.sentence.cues.has(cueShipping):
 		labelled.role = amountGoods
 	case cues.has(weakAmountCues) && match.cost < costPreviousSentence, isAgreed, d.isSponsorshipFee(amount):
 		labelled.role, labelled.isInferred = amountFee, true
@@ -134,10 +146,29 @@ func (d *document) interpretAmount(amount *amountToken, match labelMatch) labell
 	return labelled
 }
 
-// isSponsorshipFee reports whether an unlabelled amount can only be the pay for the sponsored post that its sentence names.
+// isSponsorshipFee reports whether an unlabelled amount can only be the pay for a sponsored post: its sentence names
+// the post, it is a price in a negotiation, or the campaign is an article, which comes with no goods.
 func (d *document) isSponsorshipFee(amount *amountToken) bool {
 	cues := amount.sentence.cues
-	return d.cues.has(cueSponsorship|cueArticle) && cues.has(cueAnyPosting|cueAnyPlatform) && !cues.has(cueGoods|cueOtherAmount|cueVenue)
+	isAboutPay := cues.has(cueAnyPosting|cueAnyPlatform) || d.isChat() || d.cues.has(cueArticle) && amount.sentence.wordCount <= maxHeadingWordCount
+	return d.cues.has(cueSponsorship|cueArticle) && isAboutPay && !cues.has(cueGoods|cueOtherAmount|cueVenue)
+}
+
+// minStandaloneFee keeps counts such as "1,000" from being read as an unlabelled fee.
+const minStandaloneFee = 5000
+
+// isStandaloneFee reports whether an amount opens its clause in a request for a post, as in "20일까지 올려주세요. 3만원입니다".
+// A price follows the item that it belongs to.
+func (d *document) isStandaloneFee(amount *amountToken, match labelMatch) bool {
+	s := amount.sentence
+	opensClause := strings.Trim(d.text[s.start:amount.start], " -·*") == "" ||
+		(&cursor{d.text, amount.start}).isAfter(",", "/", "|", "and") && (len(s.dates)+len(s.durations) > 0 || s.cues.has(cueAnyPosting|cueAnyPlatform))
+	isLabelled := match.getCues().has(strongAmountCues) && match.cost < costPreviousSentence
+	// A line that holds nothing but an amount may price the item above it.
+	isOwnLine := amount.start == s.lineStart && strings.TrimSpace(d.text[amount.end:s.end]) == ""
+	isPaidWork := amount.hasCurrency && !isOwnLine || d.cues.has(cueSponsorship|cueArticle|cuePayment)
+	return opensClause && !isLabelled && isPaidWork && amount.won >= minStandaloneFee && amount.won%500 == 0 &&
+		d.cues.has(cueAnyPosting|cueAnyPlatform) && !getClauseCues(&amount.value).has(cueGoods|cueOtherAmount)
 }
 
 // isPriceNote reports whether the amount stands alone in brackets after an item: "앰플 1병(39,000원)".

@@ -49,8 +49,8 @@ var (
 		11: "십일월", 12: "십이월",
 	}
 	dayPeriodTable = map[dayPeriod]string{
-		morning:   "오전, 아침, 새벽, am, a.m",
-		afternoon: "오후, 저녁, 밤, pm, p.m",
+		morning:   "오전, 아침, 새벽, am, a.m, in the morning",
+		afternoon: "오후, 저녁, 밤, pm, p.m, in the afternoon, in the evening, at night",
 		midday:    "낮, 점심, 런치",
 	}
 	namedHourTable  = map[int]string{12: "정오, noon, midday", 24: "자정, midnight, eod, end of day"}
@@ -75,6 +75,7 @@ var (
 	dayPeriods     = newLexicon(dayPeriodTable)
 	namedHours     = newLexicon(namedHourTable)
 	numberWords    = newLexicon(numberWordTable)
+	sinoKoreanDays = newLexicon(buildSinoKoreanDayTable())
 	dayCounts      = newLexicon(dayCountTable)
 
 	weekOrdinals = newLexicon(map[int]string{1: "첫째 주, 첫 주, 첫째", 2: "둘째 주, 둘째", 3: "셋째 주, 셋째", 4: "넷째 주, 넷째"})
@@ -98,7 +99,7 @@ var (
 	// durationSuffixes follow a count of days that is not a day of the month.
 	durationSuffixes = []string{
 		"이내", "내", "안에", "안으로", "전에", "전까지", "전", "후", "뒤", "간", "동안", "이상", "남", "정도", "소요", "째", "치",
-		"분", "차", "만에", "씩", "사용", "연장", "더", "걸", "기준", "권", "1회", "2회", "3회",
+		"분", "차", "만에", "씩", "사용", "연장", "더", "걸", "기준", "권", "1포", "1건", "1회", "2회", "3회",
 	}
 )
 
@@ -109,7 +110,7 @@ var (
 )
 
 func buildCalendarStarts() *lexicon[struct{}] {
-	starts := newPhraseSet(`d-, d+, the, end of, in, within, year, 연말, 월말, 말일, 주말, 이번 주말, 당일, 다음 날, 익일`)
+	starts := newPhraseSet(`d-, d+, the, end of, in, within, year, 연말, 월말, 말일, 주말, 이번 주말, 당일, 다음 날, 익일, 십, 이십, 삼십`)
 	for _, table := range []map[int]string{
 		relativeDayTable, weekOffsetTable, followingWeekTable, monthOffsetTable, yearOffsetTable, monthNameTable,
 		nativeMonthTable, namedHourTable, numberWordTable, dayCountTable,
@@ -119,6 +120,17 @@ func buildCalendarStarts() *lexicon[struct{}] {
 	addTablePhrases(starts, weekdayTable)
 	addTablePhrases(starts, dayPeriodTable)
 	return starts
+}
+
+// buildSinoKoreanDayTable spells the days of the month, from 일일 to 삼십일일.
+func buildSinoKoreanDayTable() map[int]string {
+	tens := []string{"", "십", "이십", "삼십"}
+	ones := []string{"", "일", "이", "삼", "사", "오", "육", "칠", "팔", "구"}
+	table := map[int]string{}
+	for day := 1; day <= 31; day++ {
+		table[day] = tens[day/10] + ones[day%10] + "일"
+	}
+	return table
 }
 
 func addTablePhrases[Value comparable](target *lexicon[struct{}], table map[Value]string) {

@@ -18,6 +18,7 @@ const (
 	cueAnnouncement                 // 발표
 	cueReceipt                      // 수령, delivered
 	cueApplication                  // 신청, apply
+	cueReply                        // 회신, let us know: what the reader does by a day, never at a time
 	cueUnrelated                    // 배송, 휴무, sale
 
 	// How a statement is qualified.
@@ -31,6 +32,7 @@ const (
 	cueRequest     // 부탁, please
 	cueStay        // 1박
 	cuePeriod      // 기간
+	cueStart       // 시작, opens
 	cueHours       // 영업시간
 	cueTimeLabel   // 시간
 	cueSameTime    // 같은 시간
@@ -64,6 +66,7 @@ const (
 	cueRejected
 	cueGuide
 	cueKeyword
+	cueMention        // 본문에, 언급: what the post has to say
 	cueDismissal      // 무시, ignore
 	cueInstructions   // 지시, rules: with cueDismissal, an attempt to steer a language model
 	cueModelAddressee // text addressed to a language model

@@ -44,7 +44,7 @@ func assignDateRoles(text string, sentences []*sentence, documentCues cue) {
 			if lastReplaced != nil {
 				inheritFromReplaced(date, lastReplaced, match)
 				lastReplaced = nil
-			} else if date.isReplacement && match.term == nil && lastLabelled != nil && !date.lastDate.IsZero() {
+			} else if date.isReplacement && match.term == nil && lastLabelled != nil && lastLabelled.bound == date.bound && !date.lastDate.IsZero() {
 				// "정정합니다. 6/22입니다." corrects the date that was stated last.
 				date.label = lastLabelled.label
 			}
@@ -105,7 +105,7 @@ func isCancelled(text string, date *dateToken) bool {
 }
 
 func getDateLabelCost(t *term, date *dateToken) (int, bool) {
-	if !t.cues.has(strongDateCues | weakDateCues) {
+	if !t.cues.has(strongDateCues|weakDateCues) || t.isIncidental {
 		return 0, false
 	}
 	isLimit := date.bound == untilDate || date.bound == betweenDates
@@ -119,6 +119,9 @@ func getDateLabelCost(t *term, date *dateToken) (int, bool) {
 	if t.isPrecondition && !isLimit && t.start > date.start && t.firstWord-date.lastWord <= 1 {
 		cost -= bonusOwnEvent
 	}
+	if slices.ContainsFunc(date.sentence.durations, func(limit *durationToken) bool { return date.end <= limit.start && limit.end <= t.start }) {
+		cost += costInterveningValue
+	}
 	switch {
 	case t.cues.has(cueNegation) && t.start < date.start && date.sentence.dates[0].isReplaced && date.sentence.dates[0] != date:
 		// In "토요일은 만석이라 일요일", 만석 belongs to the day that it rules out.
@@ -126,7 +129,7 @@ func getDateLabelCost(t *term, date *dateToken) (int, bool) {
 	case t.isPrecondition && t.cues.has(cueAnyPosting|cueSubmit) && t.start < date.start:
 		// The date in "리뷰 확인 후 2/5" is that of the next step.
 		return 0, false
-	case isAppointment(date) && t.cues.has(cueAnyPlatform|cueAnyCash):
+	case isAppointment(date) && t.cues.has(cueAnyPlatform|cueAnyCash|cueReply):
 		return 0, false
 	case isAppointment(date) && t.cues.has(cueContent):
 		cost += costUnlikelyShape

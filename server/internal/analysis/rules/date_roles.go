@@ -27,7 +27,7 @@ type dateLabel struct {
 
 // interpretLabel turns the label that was found for date, if any, into its role.
 func interpretLabel(text string, date *dateToken, match labelMatch, documentCues cue) dateLabel {
-	if date.lastDate.IsZero() || isRecurring(date) {
+	if date.lastDate.IsZero() || isRecurring(text, date) {
 		return dateLabel{}
 	}
 	isLooselyLabelled := match.cost > maxAmbiguousCost && !match.getCues().has(cueAnyVisit) && !date.sentence.cues.has(cueUnrelated|cueAnyPosting)
@@ -41,7 +41,7 @@ func interpretLabel(text string, date *dateToken, match labelMatch, documentCues
 
 	label := dateLabel{cost: match.cost, termCues: match.term.cues, isTopic: match.term.isTopic, cues: match.term.cues | getClauseCues(&date.value)}
 	label.compoundCues = getCompoundCues(text, match.term)
-	label.role = getRole(date, label)
+	label.role = getRole(date, label, documentCues)
 	isFromAnotherSentence := match.cost >= costPreviousSentence && match.term.start < date.sentence.start
 	if label.role == roleNone && isFromAnotherSentence {
 		return inferLabelFromShape(date, documentCues)
@@ -50,7 +50,10 @@ func interpretLabel(text string, date *dateToken, match labelMatch, documentCues
 }
 
 // isRecurring reports whether date is a weekly or monthly rule, or a length of time, rather than one day.
-func isRecurring(date *dateToken) bool {
+func isRecurring(text string, date *dateToken) bool {
+	if (&cursor{text, date.start}).isAfter("매주", "매월", "매달", "격주", "every") {
+		return true
+	}
 	cues := getClauseCues(&date.value)
 	switch date.first.form {
 	case formWeekday:
@@ -62,10 +65,20 @@ func isRecurring(date *dateToken) bool {
 	}
 }
 
-func getRole(date *dateToken, label dateLabel) dateRole {
+func getRole(date *dateToken, label dateLabel, documentCues cue) dateRole {
 	labelCues, nearbyCues := label.termCues, label.cues
 	switch {
-	case labelCues.has(cueUnrelated):
+	case labelCues.has(cueUnrelated) && labelCues.has(cueVisitHint) && isAppointment(date):
+		// "출발" and "오픈" with a time of day are the reader's appointment, unless a parcel or a post is meant.
+		isEvent := documentCues.has(cueVenue) || documentCues.has(cueAnyPlatform) && !documentCues.has(cueShipping|cueArticle)
+		if isEvent && !nearbyCues.has(cueShipping|cueAnyPosting) {
+			return roleVisit
+		}
+		return roleNone
+	case labelCues.has(cueReceipt|cueApplication) && label.compoundCues.has(cueDraft):
+		// "편집본 수령" and "원고 접수" name the day on which the advertiser expects the draft.
+		return roleDeadline
+	case labelCues.has(cueUnrelated), label.compoundCues.has(cueStart) && date.bound == onDate && !labelCues.has(cueAnyVisit|cuePublishDate) && !date.hasTime:
 		return roleNone
 	case labelCues.has(cueAnnouncement):
 		return roleAnnouncement
@@ -116,6 +129,9 @@ func getVisitRole(date *dateToken, label dateLabel) dateRole {
 		switch {
 		case date.hasTime && !date.time.isEndOfDay() && labelCues.has(cueVisit):
 			return roleVisit
+		case date.hasTime && !date.time.isEndOfDay() && date.sentence.cues == cueVenue:
+			// "15시까지 안내데스크로" names nothing but the meeting point.
+			return roleVisit
 		case labelCues.has(cueBooking) && !nearbyCues.has(cueVisit):
 			return roleNone
 		case !labelCues.has(cueVisit|cueVenue) && !nearbyCues.has(cuePeriod) && date.sentence.cues.has(cueAnyPosting|cueAnyPlatform):
@@ -145,7 +161,7 @@ func inferLabelFromShape(date *dateToken, documentCues cue) dateLabel {
 	isAccepted := next != nil && len(next.dates) == 0 && next.cues.has(cueVisit|cueBooking) && next.cues.has(cueAgreement)
 	isRequest := date.sentence.cues.has(cueRequest) || date.sentence.wordCount <= maxHeadingWordCount && len(date.sentence.terms) == 0
 	switch {
-	case date.sentence.cues.has(cueHours):
+	case date.sentence.cues.has(cueHours), isAppointment(date) && documentCues.has(cueArticle) && !documentCues.has(cueVenue):
 		return dateLabel{}
 	case isAppointment(date) && documentCues.has(cueAnyVisit|cueTrial|cueSponsorship|cueAnyPlatform|cueAnyPosting):
 		return dateLabel{role: roleVisit, cost: costUnlabelled}

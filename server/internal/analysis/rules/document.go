@@ -82,7 +82,12 @@ func (d *document) chooseDate(dates []*dateToken) *dateToken {
 	dates = preferMatching(dates, func(date *dateToken) bool {
 		return date.bound != onDate || date.hasTime || date.label.cues.has(cueDue)
 	})
-	return preferMatching(dates, func(date *dateToken) bool { return date.first.form != formDayOffset })[0]
+	dates = preferMatching(dates, func(date *dateToken) bool { return date.first.form != formDayOffset })
+	// "리뷰 기한" is the deadline even when "이용 기한" comes first.
+	dates = preferMatching(dates, func(date *dateToken) bool {
+		return date.label.role != roleDeadline || date.label.cues.has(cueAnyPosting|cueAnyPlatform)
+	})
+	return dates[0]
 }
 
 func formatDate(date time.Time) *string { return new(date.Format(time.DateOnly)) }

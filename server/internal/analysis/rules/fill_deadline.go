@@ -13,7 +13,7 @@ func (d *document) fillPostingDates(visitDate time.Time) {
 	if len(deadlines) == 0 {
 		// "방문 및 리뷰 기간" ends with the deadline, whichever word is nearer.
 		deadlines = slices.DeleteFunc(d.listDates(roleVisitWindow), func(date *dateToken) bool {
-			return date.bound == fromDate || !date.label.compoundCues.has(cueAnyPosting)
+			return date.bound == fromDate || !date.label.compoundCues.has(cueAnyPosting|cueSubmit)
 		})
 	}
 	publication := d.chooseDate(d.listDates(rolePublication))
@@ -63,8 +63,9 @@ func (d *document) fillExtendedDeadline() {
 // separateRelease tells the two steps of "초안 6/20까지, 업로드 6/25" apart. release is nil when there is one step.
 func (d *document) separateRelease(dates []*dateToken) (deadline, release *dateToken) {
 	var submissions, releases []*dateToken
+	hasReleaseVerb := slices.ContainsFunc(dates, func(date *dateToken) bool { return date.label.termCues.has(cueRelease) })
 	for _, date := range dates {
-		if isRelease(date) {
+		if isRelease(date, hasReleaseVerb) {
 			releases = append(releases, date)
 		} else {
 			submissions = append(submissions, date)
@@ -81,10 +82,11 @@ func (d *document) separateRelease(dates []*dateToken) (deadline, release *dateT
 	return d.chooseDate(dates), nil
 }
 
-func isRelease(date *dateToken) bool {
+// isRelease counts a bare "영상 6/25" as the release only when no date has a verb such as "공개".
+func isRelease(date *dateToken, hasReleaseVerb bool) bool {
 	cues := date.label.cues
 	return cues.has(cueRelease|cuePublishDate) && (!cues.has(cueDraft) || date.label.termCues.has(cueRelease)) ||
-		date.label.termCues.has(cueContent|cueAnyPlatform) && !cues.has(cueDraft|cueSubmit|cueDue) && date.bound == onDate
+		!hasReleaseVerb && date.label.termCues.has(cueContent|cueAnyPlatform) && !cues.has(cueDraft|cueSubmit|cueDue) && date.bound == onDate
 }
 
 // moveAfterVisit reads the "금요일까지" of "다음 주 화요일 방문, 금요일까지" as the Friday after the visit.

@@ -73,20 +73,28 @@ func (d *document) findVisitByElimination() *dateToken {
 		isVague := date.first.isAmbiguous || date.first.form == formDayOffset || date.firstDate.IsZero()
 		return date.bound != onDate || isVague || date.label.termCues != 0 || date.sentence.cues.has(cueUnrelated|cueHours)
 	})
-	if len(unlabelled) != 1 || !unlabelled[0].sentence.cues.has(cueVenue|cueTrial|cueAgreement) {
+	if len(unlabelled) != 1 {
 		return nil
 	}
-	return unlabelled[0]
+	date := unlabelled[0]
+	isFollowedByVisit := date.sentence.next != nil && date.sentence.next.cues.has(cueVisit) && date.isUpcoming
+	if date.sentence.cues.has(cueVenue|cueTrial|cueAgreement) || isFollowedByVisit || d.findSeparateTime(date) != nil {
+		return date
+	}
+	return nil
 }
 
 // isDoubtfulVisit reports whether only a vague word such as "일정" or "미팅" makes date a visit, although it
-// is just "오늘" or the text is not mainly about a venue.
+// is just "오늘", an event that the post must mention, or the text is not mainly about a venue.
 func (d *document) isDoubtfulVisit(date *dateToken) bool {
 	if date.label.cues.has(cueVisit | cueBooking) {
 		return false
 	}
+	if date.sentence.cues.has(cueMention) {
+		return true
+	}
 	isToday := date.first.form == formDayOffset && date.first.offset == 0
-	return !date.hasTime && (isToday || d.venueTermCount <= d.shippingTermCount)
+	return !date.hasTime && (isToday || d.venueTermCount <= d.shippingTermCount && d.findSeparateTime(date) == nil)
 }
 
 // isOption reports whether date is one of several days on offer: "8/17, 8/18 중에", "June 3 or June 4".
@@ -168,8 +176,9 @@ func (d *document) isVisitTime(clock *timeToken, visit *dateToken) bool {
 	if s == visit.sentence {
 		return true
 	}
-	isOwnLine := s == visit.sentence.next && s.wordCount <= clock.lastWord-clock.firstWord+2
-	return len(s.dates) == 0 && (isOwnLine || s.cues.has(cueAnyVisit|cueTimeLabel|cueChange|cueAgreement))
+	isOwnLine := s.wordCount <= clock.lastWord-clock.firstWord+2
+	isContinuation := s == visit.sentence.next && (isOwnLine || !clock.isRange && s.lineStart == visit.sentence.lineStart)
+	return len(s.dates) == 0 && (isContinuation || s.cues.has(cueAnyVisit|cueTimeLabel|cueChange|cueAgreement))
 }
 
 // fillVisitWindow sets the period within which the visit must be booked.

@@ -150,7 +150,9 @@ func getCompoundCues(text string, label *term) cue {
 
 func isJoined(text string, left, right *term) bool {
 	between := cursor{text, left.end}
-	between.accept("및", "&", "·", "/", "+", "과", "와", "후")
+	if between.getIndexAfterSpace() != right.start {
+		between.accept("&", "·", "/", "+", "과", "와", "후")
+	}
 	return between.getIndexAfterSpace() == right.start
 }
 

@@ -19,6 +19,8 @@ type layout struct {
 // maxPrefixLength bounds the part of a line that the patterns below are matched against.
 const maxPrefixLength = 160
 
+const minMenuWeight = 4
+
 const clockPattern = `(?:(?:오전|오후) ?)?\d{1,2}:\d{2}(?::\d{2})?(?: ?[ap]m)?`
 
 var (
@@ -39,8 +41,10 @@ var (
 	pageEndMarkers = newPhraseSet(`이런 캠페인, 추천 캠페인, 비슷한 캠페인, 다른 캠페인 보, 연관 캠페인, 인기 캠페인, 함께 보면, 함께 본,
 		신청자 한마디, 마감 임박 캠페인, related campaigns, similar campaigns, more campaigns, you may also like,
 		you might also like, recommended campaigns`)
-	menuWords = newPhraseSet(`홈, 로그인, 로그아웃, 회원 가입, 고객 센터, 커뮤니티, 마이 페이지, 이용 약관, 개인정보 처리 방침, 공지 사항,
-		이용 가이드, 전체, 지역, home, login, log in, sign in, sign out, sign up, my page, help, terms, privacy, campaigns`)
+	// menuWords holds each word's weight. A category may also describe one campaign, so it counts half.
+	menuWords = newLexicon(map[int]string{2: `홈, 로그인, 로그아웃, 회원 가입, 고객 센터, 커뮤니티, 마이 페이지, 이용 약관, 개인정보 처리 방침, 공지 사항,
+		이용 가이드, 전체, 지역, home, login, log in, sign in, sign out, sign up, my page, help, terms, privacy, campaigns`,
+		1: `맛집, 뷰티, 여행, 숙박, 생활, 문화, 식품, 디지털, 패션, 육아, 제품, 배송, 방문, 기자단, 서비스, 이벤트`})
 )
 
 func analyseLayout(text string) layout {
@@ -91,18 +95,18 @@ func matchChatPrefix(head string) []int {
 	return nil
 }
 
-// isMenu reports whether line is a site's navigation bar: two or more menu words and no digit or sentence.
+// isMenu reports whether line is a site's navigation bar: menu words, and no digit or sentence.
 func isMenu(line string) bool {
 	if len(line) > maxPrefixLength || strings.ContainsAny(line, "0123456789.!?:[") {
 		return false
 	}
-	menuWordCount := 0
+	totalWeight := 0
 	for index := range line {
-		if _, end, isFound := menuWords.match(line, index); isFound && !isHangul(getRuneAt(line, end)) {
-			menuWordCount++
+		if weight, end, isFound := menuWords.match(line, index); isFound && !isHangul(getRuneAt(line, end)) {
+			totalWeight += weight
 		}
 	}
-	return menuWordCount >= 2
+	return totalWeight >= minMenuWeight
 }
 
 func containsAny(text string, parts []string) bool {

@@ -1,6 +1,7 @@
 package rules
 
 import (
+	"slices"
 	"strings"
 	"unicode/utf8"
 )
@@ -11,9 +12,11 @@ import (
 // spacing varies. A Latin phrase matches whole words only, and a phrase of one Hangul syllable must
 // start a word.
 type lexicon[Value any] struct {
-	children map[rune]*lexicon[Value]
-	value    Value
-	isPhrase bool
+	// characters is sorted, and children holds the node for each of them.
+	characters []rune
+	children   []*lexicon[Value]
+	value      Value
+	isPhrase   bool
 }
 
 func newLexicon[Value comparable](table map[Value]string) *lexicon[Value] {
@@ -48,13 +51,12 @@ func (root *lexicon[Value]) addPhrases(phrases string) []*lexicon[Value] {
 }
 
 func (root *lexicon[Value]) getOrAddChild(character rune) *lexicon[Value] {
-	if root.children == nil {
-		root.children = map[rune]*lexicon[Value]{}
+	index, isFound := slices.BinarySearch(root.characters, character)
+	if !isFound {
+		root.characters = slices.Insert(root.characters, index, character)
+		root.children = slices.Insert(root.children, index, &lexicon[Value]{})
 	}
-	if root.children[character] == nil {
-		root.children[character] = &lexicon[Value]{}
-	}
-	return root.children[character]
+	return root.children[index]
 }
 
 func listSpellings(phrase string) []string {
@@ -74,9 +76,11 @@ func (root *lexicon[Value]) match(text string, start int) (value Value, end int,
 	node := root
 	for index := start; index < len(text); {
 		character, size := utf8.DecodeRuneInString(text[index:])
-		if node = node.children[character]; node == nil {
+		childIndex, hasChild := slices.BinarySearch(node.characters, character)
+		if !hasChild {
 			break
 		}
+		node = node.children[childIndex]
 		index += size
 		if node.isPhrase && isWholePhrase(text, start, index) {
 			value, end, isFound = node.value, index, true

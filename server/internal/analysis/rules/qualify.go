@@ -1,6 +1,9 @@
 package rules
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 const (
 	// negationReach is the number of words within which a negation applies to a term.
@@ -30,6 +33,7 @@ func qualifyTerms(text string, s *sentence) {
 		after.acceptAdjacent("일자", "일시", "일", "날")
 		current.isTopic = after.isBefore(":", "]") || after.acceptAdjacent("은 ", "는 ")
 		current.isPrecondition = isPrecondition(text, current)
+		current.isIncidental = after.isBefore("때문", "탓", "관계로", "사정으로", "로 인해", "으로 인해") || isInSenderName(text, s, index)
 
 		for _, other := range s.terms[index+1:] {
 			if other.clause != current.clause || other.firstWord-current.lastWord > negationReach {
@@ -56,15 +60,37 @@ func qualifyTerms(text string, s *sentence) {
 	}
 }
 
+// isInSenderName reports whether the term at index is only a part of the bracketed word that opens s.
+func isInSenderName(text string, s *sentence, index int) bool {
+	name, _, isClosed := strings.Cut(text[s.start:s.end], "]")
+	nameEnd := s.start + len(name)
+	if index > 0 || !isClosed || !strings.HasPrefix(name, "[") || strings.Contains(name, " ") || s.terms[0].end > nameEnd {
+		return false
+	}
+	isOnlyTerm := len(s.terms) == 1 || s.terms[1].start > nameEnd
+	remainderLength := len(name) - len("[") - (s.terms[0].end - s.terms[0].start)
+	// One further syllable makes a label, as in "[마감일]".
+	return isOnlyTerm && remainderLength > len("일")
+}
+
 func isPrecondition(text string, t *term) bool {
 	after := cursor{text, t.end}
-	after.acceptAdjacent("하신", "한", "완료", " 완료", " 확인", "일로", "일", "날로", " 날로", " 날", "하시고", "하고", "받으시고", "받으신", "받고")
+	after.acceptAdjacent("하신", "한", "완료", " 완료", " 확인", "일로", "일", "날로", " 날로", " 날", "로", "으로", "하시고", "하고", "받으시고", "받으신", "받고")
 	if after.isBefore("후기") {
 		return false
+	}
+	if t.cues.has(cueAnyVisit|cueReceipt) && isCompletedVerb(cursor{text, t.end}) {
+		return true
 	}
 	before := cursor{text, t.start}
 	return after.isBefore("후", "뒤", "이후", "부터", "기준", "다음", "당일", "익일", "+", "나면", "되면", "끝나면", "받으면") || after.isAfter("고") && !t.cues.has(cueDraft|cueUnrelated) ||
 		before.isAfter("after", "after the", "after your", "of the", "of your", "days of", "week of", "weeks of", "once", "once the", "once your", "from the", "from your", "following your")
+}
+
+// isCompletedVerb reports whether the stem before the cursor is inflected as in "다녀가신 후" or "다녀가시고".
+func isCompletedVerb(c cursor) bool {
+	c.acceptAdjacent("해 주", "해주", "해 보", "해보", "하")
+	return c.acceptAdjacent("시고", "고 나") || c.acceptAdjacent("신", "은", "본", "준") && c.isBefore("후", "뒤", "다음", "이후", "날로", "날부터")
 }
 
 func hasValueBetween(s *sentence, start, end int) bool {
@@ -89,7 +115,7 @@ func markCorrections(text string, s *sentence, values []*value) {
 		before, after := cursor{text, current.start}, cursor{text, current.end}
 		isLast := index == len(values)-1
 		isChanged := !isLast && (s.cues.has(cueChange) || s.cues.has(cueFormer))
-		pointsToNext := !isLast && after.accept(arrows...) && values[index+1].start-after.index <= len(" 변경: ")
+		pointsToNext := !isLast && after.accept(arrows...) && isCorrectionGap(text[after.index:max(after.index, values[index+1].start)])
 
 		current.isReplaced = pointsToNext || after.isBefore(replacedSuffixes...) || before.isAfter(replacedPrefixes...) ||
 			isChanged && (after.isBefore("에서") || before.isAfter("from", "was", "said")) ||
@@ -103,6 +129,11 @@ func markCorrections(text string, s *sentence, values []*value) {
 	for _, current := range values {
 		current.isReplacement = !current.isReplaced && (hasReplaced || isAnnounced || s.cues.has(cueChange))
 	}
+}
+
+// isCorrectionGap tells "6/20 → 6/27" from a list of steps such as "발송 6/20 → 리뷰 6/27".
+func isCorrectionGap(gap string) bool {
+	return slices.Contains([]string{"", "변경", "연장", "신규", "new", "now", "by"}, strings.Trim(gap, " :~()[]"))
 }
 
 // isMarkedFormer reports whether a word such as "기존" introduces current rather than one of the earlier values.

@@ -27,7 +27,7 @@ func readAmount(c *cursor) (writtenAmount, bool) {
 	startsWithDigit := isDigit(c.peekRune())
 	value := readKoreanNumber(c)
 	switch {
-	case c.acceptAdjacent("k"):
+	case c.acceptAdjacent("k"), c.accept("thousand"):
 		value *= 1000
 	case c.accept("million", "mil", "m"):
 		value *= 1_000_000
@@ -35,7 +35,7 @@ func readAmount(c *cursor) (writtenAmount, bool) {
 
 	hasSuffix := !c.isBefore("원고") && c.accept("원", "won", "krw", "₩")
 	amount := writtenAmount{won: int64(math.Round(min(value, analysis.MaxAmount+1))), hasCurrency: hasPrefix || hasSuffix}
-	if !amount.hasCurrency && (!startsWithDigit || amount.won%100 != 0 || c.isBefore(nonMoneyUnits...) || c.isAfter("m")) {
+	if !amount.hasCurrency && (!startsWithDigit || amount.won%100 != 0 || c.isBefore(nonMoneyUnits...) || c.acceptAdjacent("+ ") || c.isAfter("m")) {
 		return amount, false
 	}
 	return amount, amount.won >= minAmount && amount.won <= analysis.MaxAmount
@@ -43,8 +43,7 @@ func readAmount(c *cursor) (writtenAmount, bool) {
 
 var nonMoneyUnits = []string{
 	"p", "포인트", "점", "캐시", "명", "자", "회", "개", "뷰", "팔로워", "구독", "이상", "병", "장", "채", "년", "보", "화소", "달러", "엔",
-	"points", "pts", "followers", "subscribers", "views", "words", "characters", "usd", "dollars", "mah", "ml", "mg", "g", "+ ",
-	"-",
+	"points", "pts", "followers", "subscribers", "views", "words", "characters", "usd", "dollars", "mah", "ml", "mg", "g", "-",
 }
 
 // readKoreanNumber reads digits and Sino-Korean numerals in any mix. It returns 0 when there are none.

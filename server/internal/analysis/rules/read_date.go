@@ -28,6 +28,8 @@ type dateExpression struct {
 	hasWeekday    bool
 	// weekOfMonth is 2 for the second such weekday of the month, and 0 when day is given.
 	weekOfMonth int
+	// isPast marks the weekday or day of the month in "지난 일요일" and "지난 20일".
+	isPast bool
 	// isAmbiguous marks a spelling that is often something else: 4.5, 10-21, 7일, a bare weekday.
 	isAmbiguous bool
 }
@@ -139,11 +141,14 @@ func readKoreanDate(c *cursor) (dateExpression, bool) {
 
 // readKoreanDay reads the day that follows a month.
 func readKoreanDay(c *cursor) (int, bool) {
-	if c.accept("말일", "마지막 날", "마지막날", "말") {
+	if c.accept("말일", "마지막 날", "마지막날", "말", "끝나기", "가기") {
 		return lastDayOfMonth, true
 	}
-	if c.isBefore("안에", "안으로", "내로", "중으로", "까지") {
+	if c.isBefore("안에", "안으로", "내로", "중으로", "중에", "내에", "안 ", "내 ", "까지", "넘기지") {
 		return lastDayOfMonth, true
+	}
+	if day, isRead := readPhrase(c, sinoKoreanDays); isRead {
+		return day, true
 	}
 	day, isRead := c.readNumber(1, 31)
 	return day, isRead && (c.acceptAdjacent("일") || !c.isBeforeUnit() && !c.isBefore("주", "째", "시"))

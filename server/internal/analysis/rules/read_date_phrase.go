@@ -21,9 +21,12 @@ type datePhrase struct {
 
 var (
 	untilPrefixes = []string{"~", "by", "until", "till", "til", "through", "thru", "before", "than", "늦어도"}
-	untilSuffixes = []string{"까지", "까진", "전까지", "이전까지", "이전에", "안에", "안으로", "내로", "중으로", "이내", "at the latest"}
-	fromPrefixes  = []string{"after", "starting", "since", "from", "beginning"}
-	fromSuffixes  = []string{"부터", "이후", "~", "onward", "onwards"}
+	untilSuffixes = []string{
+		"까지", "까진", "전까지", "이전까지", "이전에", "안에", "안으로", "내로", "중으로", "이내", "at the latest",
+		"넘기지", "을 넘기", "를 넘기", "지나면", "이 지나면", "가 지나면",
+	}
+	fromPrefixes = []string{"after", "starting", "since", "from", "beginning"}
+	fromSuffixes = []string{"부터", "이후", "~", "onward", "onwards"}
 )
 
 func readDatePhrase(c *cursor) (datePhrase, bool) {
@@ -34,6 +37,7 @@ func readDatePhrase(c *cursor) (datePhrase, bool) {
 			return datePhrase{}, false
 		}
 	}
+	date.isPast = start.isAfter("지난", "저번", "this past")
 	phrase := datePhrase{first: date, last: date}
 	phrase.time, phrase.hasTime = attempt(c, readTimeAfterDate)
 
@@ -45,7 +49,7 @@ func readDatePhrase(c *cursor) (datePhrase, bool) {
 	}
 
 	switch {
-	case c.accept(untilSuffixes...):
+	case c.accept(untilSuffixes...), date.day == lastDayOfMonth && c.accept("중에", "내에", "전에", "안", "내"):
 		// "2시까지 와 주세요" is still an appointment; the role decides.
 		phrase.bound = untilDate
 	case start.isAfter(untilPrefixes...) && !start.isAfter("요~", "다~", "~~", "rather than", "come by", "stop by", "drop by", "swing by"):

@@ -33,7 +33,7 @@ func readDuration(c *cursor) (int, bool) {
 	switch {
 	case hasPreposition, c.accept("이내", "내로", "내에", "안에", "안으로", "안", "내"):
 		return dayCount, true
-	case c.isBefore("after", "from") && !c.isBefore("from today", "from now"):
+	case c.isBefore("after", "from", "later") && !c.isBefore("from today", "from now"):
 		return dayCount, true
 	default:
 		// "방문 후 7일까지" counts days, while "방문 후 20일까지" names a day of the month.

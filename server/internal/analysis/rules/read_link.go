@@ -71,7 +71,7 @@ func readPhoneNumber(c *cursor) bool {
 	return isPhoneNumber
 }
 
-// maxCodeLength bounds the lookahead of skipCode.
+// maxCodeLength bounds the lookahead of skipCode. Anything this long without a space is a code.
 const maxCodeLength = 80
 
 // skipCode consumes an e-mail address, a handle or a serial number such as 6012-1225-0103 or BR-620,
@@ -86,7 +86,7 @@ func skipCode(c *cursor) bool {
 		end++
 	}
 	code := strings.TrimRight(c.text[c.index:end], ".-")
-	isCode := strings.Contains(code, "@") && strings.Contains(code, ".") || strings.Contains(code, "_") || isSerialNumber(code)
+	isCode := end-c.index == maxCodeLength || strings.Contains(code, "@") && strings.Contains(code, ".") || strings.Contains(code, "_") || isSerialNumber(code)
 	if isCode {
 		c.index += len(code)
 	}

@@ -54,7 +54,7 @@ func readNumericDate(c *cursor) (dateExpression, bool) {
 	}
 	if separator == "/" {
 		c.acceptAdjacent("일")
-	} else if c.isBefore("일 ", "일이", "일내", "주", "시") && !c.isBefore("시작") {
+	} else if c.isBefore("일 ", "일이", "일내", "주", "시", "am", "pm") && !c.isBefore("시작") {
 		return date, false
 	}
 	skipClosingDot(c, separator)

@@ -4,11 +4,11 @@ import "time"
 
 // readMonthRelativeDate reads "다음 달 5일", "이달 말", "월말", "the end of June" and "the 5th of next month".
 func readMonthRelativeDate(c *cursor) (dateExpression, bool) {
-	if c.accept("연말", "올해 말", "year-end", "year end", "end of the year", "the end of the year", "end of year") {
+	if c.accept("연말", "올해 말", "year-end", "year end", "end of the year", "the end of the year", "end of year") || acceptYearLimit(c) {
 		return dateExpression{month: 12, day: lastDayOfMonth, hasYearOffset: true, isAmbiguous: true}, true
 	}
 	date := dateExpression{form: formMonthOffset, day: lastDayOfMonth}
-	if c.accept("월말", "말일", "month-end", "month end", "the month is out", "the month ends") {
+	if c.accept("월말", "말일", "month-end", "month end", "month's end", "the month is out", "the month ends") {
 		return date, true
 	}
 	var isRead bool
@@ -30,6 +30,11 @@ func readMonthRelativeDate(c *cursor) (dateExpression, bool) {
 	}
 	date.offset, isRead = readPhrase(c, monthOffsets)
 	return date, isRead
+}
+
+// acceptYearLimit consumes the "올해" of "올해 안에".
+func acceptYearLimit(c *cursor) bool {
+	return c.isBefore("올해 안", "올해안", "올해까지", "올해 중") && c.accept("올해")
 }
 
 // readRelativeDay reads "내일", "in 3 days", "3일 뒤", "3일 남았" and "D-3".
@@ -93,8 +98,12 @@ func readWeekRelativeDate(c *cursor) (dateExpression, bool) {
 func readDayOfMonth(c *cursor) (dateExpression, bool) {
 	date := dateExpression{form: formDayOfMonth, isAmbiguous: true}
 	isAfterNights := c.isAfter("박")
-	hasArticle := c.accept("the")
 	var isRead bool
+	// Below eleven, the words have other meanings: 오일, 일일.
+	if date.day, isRead = readPhrase(c, sinoKoreanDays); isRead {
+		return date, date.day > 10 && !c.isBefore(durationSuffixes...)
+	}
+	hasArticle := c.accept("the")
 	if date.day, isRead = c.readNumber(1, 31); !isRead || isAfterNights {
 		return date, false
 	}

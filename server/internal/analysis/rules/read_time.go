@@ -102,7 +102,7 @@ func readWrittenTime(c *cursor) (writtenTime, bool) {
 	}
 
 	switch {
-	case c.acceptAdjacent(":"):
+	case c.acceptAdjacent(":"), isBeforeDottedMinute(*c) && c.acceptAdjacent("."):
 		var digitCount int
 		if written.minute, digitCount = c.readDigits(); digitCount != 2 || written.minute >= minutesPerHour {
 			return written, false
@@ -129,6 +129,15 @@ func readWrittenTime(c *cursor) (writtenTime, bool) {
 	}
 	c.accept("kst", "(kst)")
 	return written, written.hour <= 24
+}
+
+// isBeforeDottedMinute reports whether the cursor is after the hour of "7.30pm".
+func isBeforeDottedMinute(c cursor) bool {
+	if !c.acceptAdjacent(".") {
+		return false
+	}
+	_, digitCount := c.readDigits()
+	return digitCount == 2 && c.isBefore("am", "pm")
 }
 
 func readKoreanMinute(c *cursor) int {

@@ -33,6 +33,10 @@ func isNearToday(date, today time.Time) bool {
 
 func resolvePhrase(token, previous *dateToken, today time.Time) (first, last time.Time) {
 	switch {
+	case token.first.isPast && token.first.form == formWeekday:
+		first = resolveDate(token.first, today.AddDate(0, 0, -daysPerWeek))
+	case token.first.isPast && token.first.form == formDayOfMonth:
+		first = resolveDate(token.first, today.AddDate(0, -1, 0))
 	case token.first.form == formWeekAfterLast && previous != nil:
 		first = resolveDate(token.first, previous.lastDate)
 	case token.first.form == formDayOfMonth && previous != nil && previous.isReplaced && previous.first.form == formMonthAndDay:

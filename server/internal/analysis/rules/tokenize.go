@@ -89,6 +89,10 @@ func (t *tokenizer) readValue() bool {
 		return isAmount && t.readAmountToken()
 	}
 
+	if !canStartCalendarValue(t.cursor) {
+		return t.readAmountToken()
+	}
+
 	if dayCount, isRead := attempt(&t.cursor, readDuration); isRead {
 		s.durations = append(s.durations, &durationToken{value: t.takeValue(start), dayCount: dayCount})
 	} else if dayCount, isRead := attempt(&t.cursor, readExtension); isRead {
@@ -99,6 +103,25 @@ func (t *tokenizer) readValue() bool {
 		s.times = append(s.times, &timeToken{value: t.takeValue(start), clockTime: clock})
 	}
 	return t.index > start || t.readAmountToken()
+}
+
+// canStartCalendarValue is false at "5만원", at the article of "a photo" and at the 12 of "12 34 56". Trying every
+// date reader at those would dominate the running time of a price list or a table.
+func canStartCalendarValue(c cursor) bool {
+	if c.acceptAdjacent("a ") {
+		return c.isBefore("day", "week", "fortnight")
+	}
+	if _, digitCount := c.readDigits(); digitCount == 0 {
+		return true
+	}
+	if c.acceptAdjacent("만", "천", ",000") {
+		return false
+	}
+	if !c.acceptAdjacent(" ") {
+		return true
+	}
+	_, digitCount := c.readDigits()
+	return digitCount == 0 || !c.acceptAdjacent(" ") || !isDigit(c.peekRune())
 }
 
 func (t *tokenizer) readAmountToken() bool {
@@ -116,7 +139,7 @@ func (t *tokenizer) takeValue(start int) value {
 
 func (t *tokenizer) readTerm() bool {
 	start := t.index
-	cues, end, isFound := vocabulary.match(t.text, start)
+	cues, end, isFound := matchTerm(t.text, start)
 	if !isFound {
 		return false
 	}
@@ -129,9 +152,25 @@ func (t *tokenizer) readTerm() bool {
 	return true
 }
 
+// matchTerm returns the longest phrase at start, unless its last syllable belongs to the next word:
+// "방문기간" is 방문 and 기간, although 방문기 is a phrase too.
+func matchTerm(text string, start int) (cues cue, end int, isFound bool) {
+	cues, end, isFound = vocabulary.match(text, start)
+	if !isFound {
+		return 0, 0, false
+	}
+	lastStart := end - utf8.RuneLen(getRuneBefore(text, end))
+	if nextCues, nextEnd, _ := vocabulary.match(text, lastStart); nextEnd > end && nextCues.has(cuePeriod|cueDue) {
+		if shorterCues, shorterEnd, _ := vocabulary.match(text[:lastStart], start); shorterEnd == lastStart {
+			return shorterCues, shorterEnd, true
+		}
+	}
+	return cues, end, true
+}
+
 var (
 	sentenceEndings = []string{"니다", "세요", "어요", "아요", "에요", "예요", "해요", "게요", "까요", "나요", "네요", "려요", "돼요", "구요", "고요", "셔요", "임다"}
-	clauseEndings   = []string{"고", "이구", "하구", "되구", "시구", "없어", "이라", "며", "는데", "인데", "은데", "으니", "이니", "오니", "니까", "으면", "시면", "되면", "지만", "셔서", "어서", "아서", "라서", "해서", "져서"}
+	clauseEndings   = []string{"고", "이구", "하구", "되구", "시구", "없어", "이라", "며", "는데", "인데", "은데", "으니", "이니", "오니", "니까", "으면", "시면", "되면", "지만", "셔서", "어서", "아서", "라서", "해서", "져서", "부탁", "요망"}
 	// nounsEndingLikeClauses end in 고 without being verbs.
 	nounsEndingLikeClauses = []string{"원고", "광고", "참고", "출고", "입고", "재고", "공고", "최고", "초고", "말고"}
 )

@@ -18,7 +18,9 @@ type term struct {
 	isTopic bool
 	// isPrecondition marks an event that another one follows: "방문 후", "after delivery".
 	isPrecondition bool
-	isNegated      bool
+	// isIncidental marks a term that labels no date: the cause in "출장 때문에", the name in "[체험나루]".
+	isIncidental bool
+	isNegated    bool
 	// isUsed is set once a value has taken the term as its label.
 	isUsed bool
 }

@@ -67,7 +67,11 @@ export function MatchCard({ campaign, form, onUpdated }: MatchCardProps): ReactE
                 </Text>
               </View>
             ))}
-            <Button label={t('aiImport.updateMatch')} onPress={() => updateCampaign()} />
+            <Button
+              label={t('aiImport.updateMatch')}
+              isDisabled={form.isSubmitting}
+              onPress={() => updateCampaign()}
+            />
           </View>
         </>
       )}

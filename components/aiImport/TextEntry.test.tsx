@@ -70,7 +70,12 @@ test.each([
   expect(await screen.findByText('이렇게 읽었어요')).toBeOnTheScreen();
 });
 
-test('a 429 shows the daily limit', async () => {
+test('a 429 with another code offers a retry', async () => {
+  await analyseWithFailure(new HttpError(429, 'rate_limited'));
+  expect(await screen.findByRole('button', { name: '다시 시도' })).toBeOnTheScreen();
+});
+
+test('a daily_limit error shows the daily limit', async () => {
   await analyseWithFailure(new HttpError(429, 'daily_limit'));
   expect(await screen.findByText(/오늘 분석 30회를 모두 썼어요/)).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ export interface AnalysisRequest {
 function getFailure(error: unknown): AnalysisFailure {
   if (!(error instanceof ApiError)) return 'failed';
   if (error.kind === 'timeout' || error.code === 'model_timeout') return 'timeout';
-  return error.status === 429 ? 'dailyLimit' : 'failed';
+  return error.code === 'daily_limit' ? 'dailyLimit' : 'failed';
 }
 
 /** Leaving the screen cancels the request, so the server does not count an analysis that nobody sees. */

@@ -48,6 +48,10 @@ describe('getNoticeChanges', () => {
     expect(getNoticeChanges(campaign, notice)).toEqual({ deadline: '2027-06-23' });
   });
 
+  test('does not add the saved fee again as a manuscript fee', () => {
+    expect(getNoticeChanges(buildCampaign({ fee: 50_000 }), { fee: 0, manuscriptFee: 50_000 })).toEqual({});
+  });
+
   test('moves a relative deadline with the visit', () => {
     const campaign = buildCampaign({ deadlineOffsetDays: 7 });
     expect(getNoticeChanges(campaign, { visitAt, visitAllDay: false })).toEqual({

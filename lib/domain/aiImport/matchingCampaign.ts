@@ -62,7 +62,7 @@ export function getNoticeChanges(campaign: Campaign, notice: Partial<CampaignFie
   const statedFields = UPDATABLE_FIELDS.filter(
     (field) =>
       field !== 'visitAt' && (notice[field] || (field === 'deadlineOffsetDays' && notice[field] === 0)),
-  );
+  ).filter((field) => !(isCashField(field) && isSameCashTotal(campaign, notice)));
   const stated: NoticeChanges = Object.fromEntries(statedFields.map((field) => [field, notice[field]]));
 
   const visit = getVisitChange(campaign, notice);
@@ -78,6 +78,18 @@ export function getNoticeChanges(campaign: Campaign, notice: Partial<CampaignFie
     stated.deadline = relativeDeadline;
   }
   return { ...pickChangedFields<NoticeChanges>(campaign, stated), ...visit };
+}
+
+function isCashField(field: UpdatableField): boolean {
+  return field === 'fee' || field === 'manuscriptFee';
+}
+
+/** A reminder may call the saved fee 원고료; adding it under the other name would double the income. */
+function isSameCashTotal(
+  campaign: Campaign,
+  { fee = 0, manuscriptFee = 0 }: Partial<CampaignFields>,
+): boolean {
+  return fee + manuscriptFee === campaign.fee + campaign.manuscriptFee;
 }
 
 /** A reminder that names the booked day without its time does not erase the time. */

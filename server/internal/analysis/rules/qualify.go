@@ -120,6 +120,7 @@ func markCorrections(text string, s *sentence, values []*value) {
 		current.isReplaced = pointsToNext || after.isBefore(replacedSuffixes...) || before.isAfter(replacedPrefixes...) ||
 			isChanged && (after.isBefore("에서") || before.isAfter("from", "was", "said")) ||
 			!isLast && after.isBefore("에서") && (&cursor{text, values[index+1].end}).isBefore("로", "으로") ||
+			!isLast && hasRetrospectiveVerb(text[current.end:max(current.end, values[index+1].start)]) && s.cues.has(cueChange) ||
 			isMarkedFormer(s, current, values[:index])
 	}
 
@@ -129,6 +130,15 @@ func markCorrections(text string, s *sentence, values []*value) {
 	for _, current := range values {
 		current.isReplacement = !current.isReplaced && (hasReplaced || isAnnounced || s.cues.has(cueChange))
 	}
+}
+
+// retrospectiveReach is the number of words after a value in which its verb is looked for.
+const retrospectiveReach = 3
+
+// hasRetrospectiveVerb reports whether the text after a value calls it an earlier plan: "로 잡혀 있던", "에 예약하셨던".
+func hasRetrospectiveVerb(following string) bool {
+	words := strings.Fields(following)
+	return slices.ContainsFunc(words[:min(len(words), retrospectiveReach)], func(word string) bool { return strings.HasSuffix(word, "던") })
 }
 
 // isCorrectionGap tells "6/20 → 6/27" from a list of steps such as "발송 6/20 → 리뷰 6/27".

@@ -35,7 +35,7 @@ func readAmount(c *cursor) (writtenAmount, bool) {
 
 	hasSuffix := !c.isBefore("원고") && c.accept("원", "won", "krw", "₩")
 	amount := writtenAmount{won: int64(math.Round(min(value, analysis.MaxAmount+1))), hasCurrency: hasPrefix || hasSuffix}
-	if !amount.hasCurrency && (!startsWithDigit || amount.won%100 != 0 || c.isBefore(nonMoneyUnits...) || c.acceptAdjacent("+ ") || c.isAfter("m")) {
+	if !amount.hasCurrency && (!startsWithDigit || amount.won%100 != 0 || c.isBefore(nonMoneyUnits...) && !c.isBefore(wordsStartingLikeNonMoneyUnits...) || c.acceptAdjacent("+ ") || c.isAfter("m")) {
 		return amount, false
 	}
 	return amount, amount.won >= minAmount && amount.won <= analysis.MaxAmount
@@ -45,6 +45,8 @@ var nonMoneyUnits = []string{
 	"p", "포인트", "점", "캐시", "명", "자", "회", "개", "뷰", "팔로워", "구독", "이상", "병", "장", "채", "년", "보", "화소", "달러", "엔",
 	"points", "pts", "followers", "subscribers", "views", "words", "characters", "usd", "dollars", "mah", "ml", "mg", "g", "-",
 }
+
+var wordsStartingLikeNonMoneyUnits = []string{"보내", "보장", "자동", "회신", "채워", "명목"}
 
 // readKoreanNumber reads digits and Sino-Korean numerals in any mix. It returns 0 when there are none.
 func readKoreanNumber(c *cursor) float64 {

@@ -7,7 +7,7 @@ export default defineConfig({
   outputDir: 'test-results/playwright',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  workers: '50%',
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },

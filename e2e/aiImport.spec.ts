@@ -10,7 +10,7 @@ import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
 const ANNOUNCEMENT = 'Selected! Visit 6/20, post blog review by 6/27, fee 50,000 won';
-const RULES_NOTICE = 'Read by rules, no AI model';
+const RULES_NOTICE = 'Rule-based, no AI';
 
 test.use({ locale: 'en-US', permissions: ['clipboard-read', 'clipboard-write'] });
 

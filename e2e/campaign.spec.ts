@@ -87,7 +87,7 @@ test('a campaign goes from a visit window through booking and two deadlines to t
     await app.page.getByRole('checkbox', { name: '인스타그램' }).click();
     await app.getField('방문 후 마감까지').fill('7');
     await pickDate(app, '방문 기간 시작', 0);
-    await app.getButton('방문 기간 끝: 시작 +10일').click();
+    await app.getButton('방문 기간 종료: 시작 +10일').click();
     await pickDate(app, '선정일', 0);
     await app.getField('협찬비').fill('15만원');
     await app.getButton('저장').click();
@@ -159,7 +159,7 @@ test.describe('on a 320 px phone', () => {
     await openForm(app);
     await app.page.getByRole('radio', { name: '방문 협찬' }).click();
     await pickDate(app, '방문 기간 시작', 1);
-    await pickDate(app, '방문 기간 끝', 0);
+    await pickDate(app, '방문 기간 종료', 0);
     await app.getField('제목').fill('한남 헤어 클리닉');
     const error = app.getText(app.t('form.windowEndsBeforeStart'));
     await expect(error).not.toBeInViewport();

@@ -45,7 +45,7 @@ test('a draft without dates asks for them', async () => {
 
 test('a draft says when no model read it', async () => {
   await renderDraft({ ...buildAnalysis(), extractorType: 'rules' });
-  expect(screen.getByText('AI 모델 없이 규칙으로')).toBeOnTheScreen();
+  expect(screen.getByText('AI 없이 규칙으로 분석')).toBeOnTheScreen();
 });
 
 test('a conflicting visit is flagged', async () => {

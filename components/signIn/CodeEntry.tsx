@@ -70,7 +70,7 @@ export function CodeEntry({
           onChangeText={changeText}
           onSubmitEditing={() => submitText(text)}
           error={isIncomplete ? t('signIn.codeIncomplete') : request.error}
-          placeholder="000000"
+          placeholder="––––––"
           autoFocus
           autoComplete="one-time-code"
           keyboardType="number-pad"

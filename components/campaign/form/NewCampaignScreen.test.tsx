@@ -99,7 +99,7 @@ describe('dates', () => {
   test('a window that ends before it starts is refused at the field', async () => {
     const device = await renderTitledForm();
     await pressControl('방문 협찬', 'radio');
-    await pickValue('방문 기간 끝', '2027-06-19');
+    await pickValue('방문 기간 종료', '2027-06-19');
     await pickValue('방문 기간 시작', '2027-06-20');
     expect(screen.getByText('시작일과 같거나 더 늦은 날짜를 골라 주세요')).toBeOnTheScreen();
     await pressControl('저장');

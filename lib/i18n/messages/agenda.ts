@@ -158,7 +158,7 @@ export const home = defineMessages({
     inDays: 'In %{count} days',
     nextEvent: 'Up next',
     freeWeekTitle: 'The next 7 days are clear',
-    freeWeekMessage: 'Visits and deadlines that you add will show here.',
+    freeWeekMessage: 'Add a visit or a deadline\nand it will show up here.',
     needsBooking: 'Needs booking',
     unconfirmedVisits: 'Did you visit?',
     needsDate: 'Needs a date',

@@ -59,7 +59,7 @@ export const campaignList = defineMessages({
     noResultTitle: 'No results',
     noResultMessage: 'Try a title, a brand or an agency. Korean initials such as ㅋㅍ work too.',
     noActiveTitle: 'No active campaigns',
-    noMatchTitle: 'No campaign matches the filters',
+    noMatchTitle: 'No campaigns match the filters',
     showAll: 'Show all campaigns',
     searchAll: 'Search all campaigns',
   },

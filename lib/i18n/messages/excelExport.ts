@@ -11,8 +11,8 @@ export const excelExport = defineMessages({
     sheets: '담을 시트',
     rowCount: '%{formattedCount}행',
     campaignRule:
-      '캠페인은 선정일, 방문일, 마감일, 발행일 중 하나가 기간 안에 있으면 담겨요. 날짜가 하나도 없으면 등록한 날을 봐요.',
-    settlementRule: '정산은 입금일을 보고, 없으면 입금 예정일, 그것도 없으면 캠페인을 따라요.',
+      '캠페인은 선정일, 방문일, 마감일, 발행일 중 하나가 기간 안에 있으면 담겨요. 날짜가 없으면 등록일이 기준이에요.',
+    settlementRule: '정산은 입금일이 기준이에요. 입금일이 없으면 입금 예정일, 캠페인 날짜 순으로 정해요.',
     nothingToExport: '이 기간에는 내보낼 내용이 없어요',
     noSheetSelected: '시트를 하나 이상 골라 주세요',
     export: '%{formattedCount}행 내보내기',
@@ -32,7 +32,7 @@ export const excelExport = defineMessages({
     rowCount: { one: '%{formattedCount} row', other: '%{formattedCount} rows' },
     campaignRule:
       'A campaign is included when its selected, visit, deadline or publication date is in the range, or its creation date if it has none of them.',
-    settlementRule: 'A settlement goes by its paid date, else its expected date, else its campaign.',
+    settlementRule: 'A settlement uses its paid date, then its expected date, then its campaign’s dates.',
     nothingToExport: 'Nothing to export',
     noSheetSelected: 'Choose at least one sheet',
     export: { one: 'Export %{formattedCount} row', other: 'Export %{formattedCount} rows' },
@@ -92,7 +92,7 @@ export const excelColumn = defineMessages({
     keywords: '키워드',
     notes: '메모',
     guideUrl: '가이드 링크',
-    guideText: '가이드 원문',
+    guideText: '안내 원문',
     step: '진행 단계',
     completionDate: '완료일',
     daysLate: '지연 일수',

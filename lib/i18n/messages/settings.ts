@@ -56,7 +56,7 @@ export const settings = defineMessages({
     widgetStep2Android: 'Tap Widgets',
     widgetStep3: 'Find Duedam and choose a size',
     widgetStale:
-      'After 24 hours without the app, the widget says “Open app to sync”. Opening Duedam clears it.',
+      'If you don’t open the app for 24 hours, the widget says “Open app to sync”. Opening Duedam clears it.',
     widgetPreview: 'Widget preview',
     data: 'My data',
     export: 'Export to Excel',
@@ -71,7 +71,7 @@ export const settings = defineMessages({
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage:
-      'Reminders and the widget on this phone are cleared. Your records return when you sign in again.',
+      'Reminders and the widget on this phone will be cleared. Your records return when you sign in again.',
     signOutUnsynced: {
       one: '%{count} edit hasn’t synced and will be lost. Connect to the internet first to keep it.',
       other: '%{count} edits haven’t synced and will be lost. Connect to the internet first to keep them.',
@@ -79,7 +79,7 @@ export const settings = defineMessages({
     deleteAccount: 'Delete account and data',
     deleteTitle: 'Delete your account?',
     deleteMessage:
-      'You are signed out everywhere at once, and your campaigns, settlements and wedding list are erased within 30 days. This can’t be undone, so export what you need first.',
+      'You’ll be signed out on every device, and your campaigns, settlements and wedding checklist will be erased within 30 days. This can’t be undone, so export what you need first.',
   },
 });
 
@@ -96,7 +96,7 @@ export const summary = defineMessages({
     removePhoneTitle: '번호를 삭제할까요?',
     removePhoneMessage: '아침 요약이 꺼지고 수신 동의도 철회돼요.',
     phoneIntro: '요약을 받을 번호로 인증번호를 보내 드릴게요.',
-    phoneCodeSent: '%{phone} 번호로 인증번호를 보냈어요. 10분 동안 쓸 수 있어요.',
+    phoneCodeSent: '%{phone} 번호로 인증번호를 보냈어요.\n10분 안에 입력해 주세요.',
     phoneVerified: '번호를 인증했어요',
     messageNotSent: '메시지를 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
     consent: '메시지 수신에 동의해요',

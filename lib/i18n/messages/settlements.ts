@@ -109,7 +109,7 @@ export const settlementEditor = defineMessages({
     paidDateInFuture: '아직 오지 않은 날짜예요. 입금 전이라면 예정일에 적어 주세요.',
     tax: '세금',
     withholding: '원천징수',
-    withholdingMessage: '비율은 지방소득세를 포함해요. 지급처가 떼는 방식을 골라 주세요.',
+    withholdingMessage: '업체가 세금을 떼는 방식을 골라 주세요.\n세율은 지방소득세를 포함해요.',
     estimatedNet: '예상 입금액',
     estimatedNetDetail: '예상 입금액 %{amount}',
     netAmountPlaceholder: '입금 후 입력',
@@ -123,7 +123,7 @@ export const settlementEditor = defineMessages({
     deleteMessage: '%{amount} 정산이 모든 기기에서 지워지고, 되돌릴 수 없어요.',
     deleted: '정산을 삭제했어요',
     missingTitle: '정산을 찾을 수 없어요',
-    missingMessage: '다른 기기에서 삭제되었을 수 있어요.',
+    missingMessage: '다른 기기에서 삭제했을 수 있어요.',
   },
   en: {
     editTitle: 'Edit settlement',
@@ -152,10 +152,10 @@ export const settlementEditor = defineMessages({
     netAmountTooLarge: 'This can’t be more than the gross amount',
     saved: 'Settlement saved',
     deleteTitle: 'Delete this settlement?',
-    deleteMessage: 'The settlement of %{amount} is removed from all your devices. This can’t be undone.',
+    deleteMessage: 'The settlement of %{amount} will be removed from all your devices. This can’t be undone.',
     deleted: 'Settlement deleted',
     missingTitle: 'Settlement not found',
-    missingMessage: 'It, or its campaign, may have been deleted on another device.',
+    missingMessage: 'It or its campaign may have been deleted on another device.',
   },
 });
 
@@ -176,7 +176,7 @@ export const income = defineMessages({
     goodsPart: '협찬 %{amount}',
     rule: '현금은 입금일, 제품·서비스 가치와 내가 쓴 돈은 발행일(없으면 마감일, 방문일, 선정일, 등록일 순) 기준이에요. 선정 전이거나 취소된 캠페인의 제품과 지출은 빼요. 실제 입금액을 적지 않은 정산의 세금은 예상 금액이에요.',
     emptyTitle: '%{year}년에는 수입 기록이 없어요',
-    emptyMessage: '입금받은 정산과 협찬받은 제품·서비스의 가치가 여기에 모여요.',
+    emptyMessage: '입금받은 정산과 협찬받은 제품·서비스를\n여기에 모아 드려요.',
     exportYear: '%{year}년 엑셀로 내보내기',
   },
   en: {

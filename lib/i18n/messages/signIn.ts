@@ -5,7 +5,7 @@ export const signIn = defineMessages({
     headline: '방문부터 입금까지,\n놓치지 않게 담아요',
     intro: '흩어진 체험단과 협찬 일정을 한곳에 모아 보세요.',
     email: '이메일',
-    emailHint: '비밀번호 없이 인증번호로 로그인해요. 처음이라면 계정이 바로 만들어져요.',
+    emailHint: '비밀번호 없이 인증번호로 로그인해요.\n처음이라면 계정이 바로 만들어져요.',
     sendCode: '인증번호 받기',
     sessionExpired: '로그인이 만료됐어요. 같은 이메일로 로그인하면 동기화 전인 내용도 그대로 이어져요.',
     switchAccountTitle: '다른 계정으로 로그인할까요?',

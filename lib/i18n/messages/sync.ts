@@ -10,7 +10,7 @@ export const sync = defineMessages({
     rejectedMore: '외 %{count}건',
     recordDeleted: '이미 삭제된 항목이라 저장하지 못했어요.',
     notDeletable: '삭제할 수 없는 항목이에요.',
-    categoryNotEmpty: '항목이 남아 있는 기본 분류는 삭제할 수 없어요.',
+    categoryNotEmpty: '항목이 남아 있는 기본 카테고리는 삭제할 수 없어요.',
     recordLimit: '50,000개까지만 저장할 수 있어요. 오래된 기록을 지워 주세요.',
     invalidValue: '저장할 수 없는 값이 있어요. 내용을 확인해 주세요.',
   },
@@ -25,6 +25,6 @@ export const sync = defineMessages({
     notDeletable: 'This record can’t be deleted.',
     categoryNotEmpty: 'A default category can’t be deleted while it holds items.',
     recordLimit: 'You can keep up to 50,000 records. Delete some old ones first.',
-    invalidValue: 'A value can’t be saved. Please check it.',
+    invalidValue: 'One of the values isn’t valid. Please check it.',
   },
 });

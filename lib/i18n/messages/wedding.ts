@@ -49,7 +49,7 @@ export const wedding = defineMessages({
     category: '카테고리',
     categoryRequired: '카테고리를 골라 주세요',
     dueDate: '기한',
-    inOneWeek: '일주일 뒤',
+    inOneWeek: '7일 후',
     daysBeforeWedding: '결혼식 %{count}일 전',
     dueAfterWedding: '결혼식보다 늦은 날짜예요',
     budget: '예산',
@@ -194,8 +194,8 @@ export const wedding = defineMessages({
     deleteCategory: 'Delete category',
     deleteCategoryTitle: 'Delete %{name}?',
     deleteCategoryWithItems: {
-      one: 'The %{count} item in it is deleted too. This can’t be undone.',
-      other: 'The %{count} items in it are deleted too. This can’t be undone.',
+      one: 'The %{count} item in it will be deleted too. This can’t be undone.',
+      other: 'The %{count} items in it will be deleted too. This can’t be undone.',
     },
     categoryNotEmptyTitle: 'This category can’t be deleted yet',
     categoryNotEmpty: {
@@ -211,6 +211,6 @@ export const wedding = defineMessages({
     starterAdded: { one: 'Added %{count} task', other: 'Added %{count} tasks' },
     starterExhausted: 'No suggested tasks are left to add',
     selectAll: 'Select all',
-    selectNone: 'Select none',
+    selectNone: 'Deselect all',
   },
 });

@@ -30,6 +30,7 @@ export function SyncStatusCard(): ReactElement {
         icon={isHealthy ? 'cloud-check-outline' : 'cloud-off-outline'}
         tone={isHealthy ? 'payment' : 'deadline'}
         title={email}
+        maxTitleLines={1}
         detail={joinDetails(
           getStatusText(),
           pendingCount > 0 && t('sync.pendingCount', { count: pendingCount }),

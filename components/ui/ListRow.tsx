@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'feedback'> {
   title: string;
   titleColor?: ContentColor;
+  /** Defaults to 2. Use 1 for a title without spaces, which would wrap mid-word. */
+  maxTitleLines?: number;
   detail?: string;
   /** For a detail that holds the user's own text. */
   maxDetailLines?: number;
@@ -27,6 +29,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' 
 export function ListRow({
   title,
   titleColor,
+  maxTitleLines = 2,
   detail,
   maxDetailLines,
   icon,
@@ -46,7 +49,7 @@ export function ListRow({
     <>
       {icon && <RoundIcon name={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
+        <Text variant="strong" color={titleColor} numberOfLines={maxTitleLines}>
           {title}
         </Text>
         {!!detail && (

@@ -37,14 +37,14 @@ export const reminders = defineMessages({
     leadTime: 'Remind me',
     leadHours: { one: '%{count} hour before', other: '%{count} hours before' },
     leadDays: { one: '%{count} day before', other: '%{count} days before' },
-    explanation: 'Deadlines and publications count from 6 PM, and visits without a time from noon.',
+    explanation:
+      'Counted back from 6\u00A0PM for deadlines and publications, and from noon for visits without a time.',
     promptTitle: 'Want a reminder?',
     promptMessage: 'Duedam can notify you before a visit or a deadline, and when a payment is late.',
     enable: 'Turn on reminders',
     later: 'Not now',
     notEnabled: 'Turn on notifications to be reminded before visits and deadlines.',
-    denied:
-      'Notifications are off, so Duedam can’t remind you of visits and deadlines. Allow them in your phone’s settings.',
+    denied: 'Notifications are off. Turn them on to get reminders.',
     openSystemSettings: 'Open settings',
   },
 });

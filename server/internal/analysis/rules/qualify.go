@@ -62,9 +62,12 @@ func qualifyTerms(text string, s *sentence) {
 
 // isInSenderName reports whether the term at index is only a part of the bracketed word that opens s.
 func isInSenderName(text string, s *sentence, index int) bool {
+	if index > 0 || text[s.start] != '[' {
+		return false
+	}
 	name, _, isClosed := strings.Cut(text[s.start:s.end], "]")
 	nameEnd := s.start + len(name)
-	if index > 0 || !isClosed || !strings.HasPrefix(name, "[") || strings.Contains(name, " ") || s.terms[0].end > nameEnd {
+	if !isClosed || strings.Contains(name, " ") || s.terms[0].end > nameEnd {
 		return false
 	}
 	isOnlyTerm := len(s.terms) == 1 || s.terms[1].start > nameEnd

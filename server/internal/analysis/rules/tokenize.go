@@ -156,8 +156,8 @@ func (t *tokenizer) readTerm() bool {
 // "방문기간" is 방문 and 기간, although 방문기 is a phrase too.
 func matchTerm(text string, start int) (cues cue, end int, isFound bool) {
 	cues, end, isFound = vocabulary.match(text, start)
-	if !isFound {
-		return 0, 0, false
+	if !isFound || !isHangul(getRuneAt(text, end)) {
+		return cues, end, isFound
 	}
 	lastStart := end - utf8.RuneLen(getRuneBefore(text, end))
 	if nextCues, nextEnd, _ := vocabulary.match(text, lastStart); nextEnd > end && nextCues.has(cuePeriod|cueDue) {

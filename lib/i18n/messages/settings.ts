@@ -128,7 +128,7 @@ export const summary = defineMessages({
     removePhoneTitle: 'Remove this number?',
     removePhoneMessage: 'This turns the morning summary off and withdraws your consent.',
     phoneIntro: 'We’ll send a code to the Korean mobile number that should get the summary.',
-    phoneCodeSent: 'We sent a code to %{phone}. It works for 10 minutes.',
+    phoneCodeSent: 'We sent a code to %{phone}. It’s valid for 10 minutes.',
     phoneVerified: 'Number verified',
     messageNotSent: 'The message couldn’t be sent. Try again in a moment.',
     consent: 'I agree to receive messages',

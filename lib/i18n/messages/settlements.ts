@@ -82,7 +82,7 @@ export const settlements = defineMessages({
     nothingToCollect: 'Nothing to collect',
     emptyMonthTitle: 'No settlements in %{month}',
     emptyMonthMessage: 'Settlements that are paid or expected in this month appear here.',
-    firstRunTitle: 'Track every fee until it’s paid',
+    firstRunTitle: 'Keep track of every fee',
     firstRunMessage: 'Publish a campaign that has a fee,\nand its settlement appears here.',
     addCampaign: 'Add campaign',
     add: 'Add settlement',

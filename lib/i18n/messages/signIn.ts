@@ -28,7 +28,7 @@ export const signIn = defineMessages({
   },
   en: {
     headline: 'From visit to payment,\nnever miss a date',
-    intro: 'All your campaigns, deadlines and fees in one place.',
+    intro: 'All your campaigns, deadlines and fees\nin one place.',
     email: 'E-mail',
     emailHint: 'We’ll send you a code, so there’s no password. If you’re new, this creates your account.',
     sendCode: 'Send code',
@@ -40,7 +40,7 @@ export const signIn = defineMessages({
     },
     switchAccount: 'Continue',
     codeTitle: 'Check your inbox',
-    codeSentTo: '%{recipient}\nThe code we sent there works for 10 minutes.',
+    codeSentTo: '%{recipient}\nThe code is valid for 10 minutes.',
     code: '6-digit code',
     codeIncomplete: 'Enter the 6 digits',
     submit: 'Sign in',

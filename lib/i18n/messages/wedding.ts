@@ -126,7 +126,7 @@ export const wedding = defineMessages({
     },
     shiftConfirm: 'Move them',
     shiftDecline: 'Keep them',
-    budgetLabel: 'Spent of %{amount}',
+    budgetLabel: 'Spent out of %{amount}',
     spendingLabel: 'Spent so far',
     spentValue: '%{amount}',
     overBudget: '%{amount} over budget',

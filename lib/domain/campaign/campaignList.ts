@@ -66,19 +66,10 @@ function sortByUrgency(records: RecordSet, campaigns: readonly Campaign[], today
   ];
 }
 
-const campaignArrayCache = new WeakMap<RecordSet['campaign'], Campaign[]>();
-
-/** The array's identity keeps the search texts cached from one keystroke to the next. */
-function listCampaigns(records: RecordSet): readonly Campaign[] {
-  const campaigns = campaignArrayCache.get(records.campaign) ?? [...records.campaign.values()];
-  campaignArrayCache.set(records.campaign, campaigns);
-  return campaigns;
-}
-
 /** Lists active campaigns by urgency, followed by finished and cancelled ones, most recent first. */
 export function getCampaignList(records: RecordSet, today: DateString, filter: CampaignFilter): CampaignList {
   const { query, status, kind } = filter;
-  const found = searchCampaigns(listCampaigns(records), query);
+  const found = searchCampaigns([...records.campaign.values()], query);
   const matches = kind === null ? found : found.filter((campaign) => campaign.kind === kind);
 
   const active: Campaign[] = [];

@@ -33,7 +33,7 @@ const COMPOUND_CONSONANTS: Record<string, string> = {
 };
 /** No field is this long, and a much longer pattern exceeds the regular expression engine's limits. */
 const MAX_QUERY_LENGTH = 500;
-const ANY_SPACES = '\\s*';
+const INITIAL_CONSONANT = /[\u1100-\u1112]/;
 
 function formatCodeRange(firstCode: number, count: number): string {
   return `${String.fromCharCode(firstCode)}-${String.fromCharCode(firstCode + count - 1)}`;
@@ -41,7 +41,7 @@ function formatCodeRange(firstCode: number, count: number): string {
 
 /** An initial consonant matches itself and every syllable that starts with it. */
 function buildCharacterPattern(character: string): string {
-  if (!/[\u1100-\u1112]/.test(character)) return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+  if (!INITIAL_CONSONANT.test(character)) return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
   const initialIndex = character.charCodeAt(0) - FIRST_INITIAL_CODE;
   const firstCode = FIRST_SYLLABLE_CODE + initialIndex * SYLLABLES_PER_INITIAL;
   return `[${character}${formatCodeRange(firstCode, SYLLABLES_PER_INITIAL)}]`;
@@ -65,35 +65,42 @@ function buildComposingPattern(character: string): string {
   const remainingFinalIndex = FINAL_CONSONANTS.indexOf(finalKeys.slice(0, -1)) + 1;
   const shortenedSyllable = String.fromCharCode(code - finalIndex + remainingFinalIndex);
   const nextInitial = buildCharacterPattern(finalKeys.slice(-1).normalize('NFKC'));
-  return `(?:${character}|${shortenedSyllable}${ANY_SPACES}${nextInitial})`;
+  return `(?:${character}|${shortenedSyllable}${nextInitial})`;
 }
 
 /** NFKC composes decomposed Hangul, folds full-width letters and maps ㅋ to the initial consonant U+110F. */
 function splitQuery(query: string): string[] {
   const expandedQuery = [...query].map((character) => COMPOUND_CONSONANTS[character] ?? character).join('');
-  const normalizedQuery = expandedQuery.normalize('NFKC').replace(/[\s\u200b]/g, '');
+  const normalizedQuery = expandedQuery
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\u200b]/g, '');
   return [...normalizedQuery.replace(UNFINISHED_VOWEL_PATTERN, '$1')];
 }
 
-const searchTextCache = new WeakMap<readonly Searchable[], string[]>();
+const searchTextCache = new WeakMap<Searchable, string>();
 
-/** Stored text never contains NUL. One `normalize` call over the joined text is faster than one per campaign. */
-function getSearchTexts(campaigns: readonly Searchable[]): string[] {
-  const texts =
-    searchTextCache.get(campaigns) ??
-    campaigns
-      .map(({ title, brand, agency }) => `${title}\x01${brand ?? ''}\x01${agency ?? ''}`)
-      .join('\0')
-      .normalize('NFKC')
-      .split('\0');
-  searchTextCache.set(campaigns, texts);
-  return texts;
+/** The separator is a control character, so that no query matches across two fields. */
+function getSearchText(campaign: Searchable): string {
+  const cachedText = searchTextCache.get(campaign);
+  if (cachedText !== undefined) return cachedText;
+  const { title, brand, agency } = campaign;
+  const text = `${title}\x01${brand ?? ''}\x01${agency ?? ''}`
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll(' ', '');
+  searchTextCache.set(campaign, text);
+  return text;
 }
 
-function findMatches<T extends Searchable>(campaigns: readonly T[], patterns: string[]): T[] {
-  const expression = new RegExp(patterns.join(ANY_SPACES), 'i');
-  const texts = getSearchTexts(campaigns);
-  return campaigns.filter((_campaign, index) => expression.test(texts[index] ?? ''));
+function findPattern<T extends Searchable>(campaigns: readonly T[], patterns: string[]): T[] {
+  const expression = new RegExp(patterns.join(''));
+  return campaigns.filter((campaign) => expression.test(getSearchText(campaign)));
+}
+
+/** Without a JIT, a substring search is several times faster than a regular expression. */
+function findSubstring<T extends Searchable>(campaigns: readonly T[], substring: string): T[] {
+  return campaigns.filter((campaign) => getSearchText(campaign).includes(substring));
 }
 
 /**
@@ -108,7 +115,10 @@ export function searchCampaigns<T extends Searchable>(campaigns: readonly T[], q
   if (characters.length > MAX_QUERY_LENGTH) return [];
 
   const patterns = characters.map(buildCharacterPattern);
-  const exactMatches = findMatches(campaigns, patterns);
+  const text = characters.join('');
+  const exactMatches = INITIAL_CONSONANT.test(text)
+    ? findPattern(campaigns, patterns)
+    : findSubstring(campaigns, text);
   if (exactMatches.length > 0) return exactMatches;
-  return findMatches(campaigns, [...patterns.slice(0, -1), buildComposingPattern(lastCharacter)]);
+  return findPattern(campaigns, [...patterns.slice(0, -1), buildComposingPattern(lastCharacter)]);
 }

@@ -19,35 +19,38 @@ function measureHiddenHeight(page: Page): Promise<number> {
   });
 }
 
+async function captureScreen(page: Page, fileName: string): Promise<void> {
+  await waitForLayout(page);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+/** Captures a scrolling screen whole, in a viewport tall enough for it. */
+async function captureFullHeight(page: Page, fileName: string): Promise<void> {
+  const [{ width, height }] = VIEWPORTS;
+  await page.setViewportSize({ width, height });
+  await waitForLayout(page);
+  const hiddenHeight = await measureHiddenHeight(page);
+  if (hiddenHeight === 0) return;
+  await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
+  await captureScreen(page, fileName);
+}
+
+// A scene runs once per colour scheme, because an action sheet keeps the colours with which it opened.
 for (const [language, locale] of Object.entries(LOCALES)) {
-  test.describe(language, () => {
-    test.use({ locale });
+  for (const colorScheme of ['light', 'dark'] as const) {
+    test.describe(`${language} ${colorScheme}`, () => {
+      test.use({ locale, colorScheme });
 
-    for (const [name, showScene] of listScenes()) {
-      test(name, async ({ app, page }) => {
-        async function captureVariant(variant: string): Promise<void> {
-          await waitForLayout(page);
-          await page.screenshot({ path: `screenshots/${name}.${language}.${variant}.png` });
-        }
-
-        await showScene(app);
-        for (const viewport of VIEWPORTS) {
-          await page.setViewportSize(viewport);
-          for (const colorScheme of ['dark', 'light'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await captureVariant(`${colorScheme}.${viewport.width}`);
+      for (const [name, showScene] of listScenes()) {
+        test(name, async ({ app, page }) => {
+          await showScene(app);
+          for (const viewport of VIEWPORTS) {
+            await page.setViewportSize(viewport);
+            await captureScreen(page, `${name}.${language}.${colorScheme}.${viewport.width}`);
           }
-        }
-
-        const [{ width, height }] = VIEWPORTS;
-        await page.setViewportSize({ width, height });
-        await waitForLayout(page);
-        const hiddenHeight = await measureHiddenHeight(page);
-        if (hiddenHeight > 0) {
-          await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_FULL_HEIGHT) });
-          await captureVariant('full');
-        }
-      });
-    }
-  });
+          if (colorScheme === 'light') await captureFullHeight(page, `${name}.${language}.full`);
+        });
+      }
+    });
+  }
 }

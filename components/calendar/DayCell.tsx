@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  holiday: { fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
+  holiday: { fontSize: 10, lineHeight: 12, letterSpacing: -0.5 },
 });

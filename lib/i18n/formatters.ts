@@ -24,7 +24,7 @@ const DATE_PATTERNS = {
     full: 'EEE, MMM d, yyyy',
     weekday: 'EEE',
     month: 'MMM',
-    yearMonth: 'MMMM yyyy',
+    yearMonth: 'MMM yyyy',
     time: 'h:mm a',
   },
 } as const;

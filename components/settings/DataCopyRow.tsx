@@ -5,13 +5,15 @@ import { FieldMessage } from '@/components/ui/form/FieldMessage';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRequest } from '@/hooks/data/useRequest';
 import { useServices } from '@/hooks/data/useServices';
+import { useOpenLink } from '@/hooks/ui/useOpenLink';
 import { useSnackbar } from '@/hooks/ui/useSnackbar';
 import { useTranslator } from '@/hooks/ui/useTranslator';
 import { createDataCopyUrl } from '@/lib/api/dataCopy';
 
 export function DataCopyRow(): ReactElement {
   const { t } = useTranslator();
-  const { api, sync, dependencies } = useServices();
+  const { api, sync } = useServices();
+  const openLink = useOpenLink();
   const showSnackbar = useSnackbar();
   const { error, isPending, runRequest } = useRequest();
 
@@ -19,7 +21,7 @@ export function DataCopyRow(): ReactElement {
     await sync.getState().syncNow();
     const url = await createDataCopyUrl(api);
     if (url === null) showSnackbar(t('settings.dataCopyFailed'));
-    else await dependencies.links.openUrl(url).catch(() => showSnackbar(t('common.openLinkFailed')));
+    else await openLink(url);
   }
 
   return (

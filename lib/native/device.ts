@@ -36,7 +36,6 @@ export const haptics: Haptics = {
 
 export const links: LinkOpener = {
   async openUrl(url) {
-    if (!/^(https?|tel):/i.test(url)) throw new Error('url must use http, https or tel');
     await Linking.openURL(url);
   },
   openSystemSettings: () => Linking.openSettings(),

@@ -65,16 +65,23 @@ func TestOperationsRefuseMissingAndRevokedTokens(t *testing.T) {
 	signedOut.Send(http.MethodPost, "/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 	deleted := server.SignInNewUser()
 	deleted.Send(http.MethodDelete, "/account", nil).RequireStatus(http.StatusNoContent)
-	clients := map[string]*testserver.Client{"no token": server.NewClient(), "signed out": signedOut, "deleted account": deleted}
+	callers := map[string]struct {
+		client       *testserver.Client
+		expectedCode string
+	}{
+		"no token":        {server.NewClient(), "unauthorized"},
+		"signed out":      {signedOut, "unauthorized"},
+		"deleted account": {deleted, "account_deleted"},
+	}
 
 	for _, operation := range listOperations(t) {
 		if operation.IsPublic {
 			continue
 		}
-		for name, client := range clients {
+		for name, caller := range callers {
 			t.Run(operation.String()+" "+name, func(t *testing.T) {
-				response := client.WithTest(t).Send(operation.Method, operation.BuildURL(uuid.NewString(), nil), operation.BuildBody())
-				response.RequireError(http.StatusUnauthorized, "unauthorized")
+				response := caller.client.WithTest(t).Send(operation.Method, operation.BuildURL(uuid.NewString(), nil), operation.BuildBody())
+				response.RequireError(http.StatusUnauthorized, caller.expectedCode)
 			})
 		}
 	}

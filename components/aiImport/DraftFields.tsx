@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { CampaignField } from '@/components/campaign/form/CampaignField';
-import { Button } from '@/components/ui/Button';
+import { ShowMoreButton } from '@/components/campaign/form/ShowMoreButton';
 import { RowsCard } from '@/components/ui/Card';
 import { ControlledTextField } from '@/components/ui/form/ControlledFields';
 import { OptionSheet } from '@/components/ui/layout/OptionSheet';
@@ -59,13 +59,7 @@ export function DraftFields({ form }: { form: CampaignForm }): ReactElement {
       {isExpanded ? (
         <RowsCard>{otherFields.map(renderField)}</RowsCard>
       ) : (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          isCompact
-          label={t('campaignForm.showMore')}
-          onPress={() => setIsExpanded(true)}
-        />
+        <ShowMoreButton onPress={() => setIsExpanded(true)} />
       )}
     </>
   );

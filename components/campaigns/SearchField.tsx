@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { INPUT_STYLE } from '@/components/ui/form/inputStyle';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useTranslator } from '@/hooks/ui/useTranslator';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/metrics';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/lib/theme/typography';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALE } from '@/lib/theme/typography';
 
 interface SearchFieldProps {
   query: string;
@@ -63,14 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    fontFamily: TYPOGRAPHY.body.fontFamily,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: INPUT_STYLE,
 });

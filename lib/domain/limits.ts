@@ -2,7 +2,6 @@
 export const MAX_NAME_LENGTH = 100;
 export const MAX_LONG_TEXT_LENGTH = 8000;
 export const MAX_URL_LENGTH = 2000;
-export const MAX_PHONE_LENGTH = 30;
 export const MAX_KEYWORD_COUNT = 50;
 export const MAX_DEADLINE_OFFSET_DAYS = 365;
 export const MAX_AMOUNT = 10_000_000_000;

@@ -12,6 +12,7 @@ import type { FieldGroup } from '@/lib/domain/campaign/campaignFormLayout';
 import { CAMPAIGN_KINDS } from '@/lib/domain/records';
 
 import { CampaignField } from './CampaignField';
+import { ShowMoreButton } from './ShowMoreButton';
 
 interface CampaignFormScreenProps {
   form: CampaignForm;
@@ -65,15 +66,7 @@ export function CampaignFormScreen({
       {primaryGroups.map((group) => (
         <FieldCard key={group.name} form={form} group={group} />
       ))}
-      {!isExpanded && secondaryGroups.length > 0 && (
-        <Button
-          variant="text"
-          icon="chevron-down"
-          isCompact
-          label={t('campaignForm.showMore')}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      {!isExpanded && secondaryGroups.length > 0 && <ShowMoreButton onPress={() => setIsExpanded(true)} />}
       {isExpanded &&
         secondaryGroups.map((group) => (
           <Section key={group.name} title={t(`campaignForm.group_${group.name}`)}>

@@ -4,10 +4,11 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { countCodePoints } from '@/lib/domain/limits';
 import { formatNumber } from '@/lib/i18n/formatters';
-import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+import { SPACING } from '@/lib/theme/metrics';
 import type { Tone } from '@/lib/theme/palette';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/lib/theme/typography';
 
+import { INPUT_STYLE } from './inputStyle';
 import { Dot } from '../Badge';
 import { Text } from '../Text';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
@@ -111,16 +112,7 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   inlineInputRow: { flex: 1, minWidth: '40%' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    fontFamily: TYPOGRAPHY.body.fontFamily,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: INPUT_STYLE,
   filledInput: { fontFamily: TYPOGRAPHY.strong.fontFamily },
   multilineInput: {
     minHeight: 96,
